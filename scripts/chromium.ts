@@ -1,0 +1,11 @@
+import { execFileSync } from 'node:child_process';
+
+import type { LaunchOptions } from '@playwright/test';
+
+/** Launch options for the Chromium at `CHROMIUM_PATH`, or else the one on `PATH`. */
+export function getChromiumLaunchOptions(): LaunchOptions {
+  return {
+    executablePath:
+      process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim(),
+  };
+}

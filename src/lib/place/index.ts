@@ -1,0 +1,4 @@
+export * from './coordinates';
+export * from './createPlace';
+export * from './recentPlaces';
+export * from './schema';
