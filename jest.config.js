@@ -2,11 +2,9 @@
 const nodeTestPatterns = ['/src/(lib|store|i18n)/.*\\.test\\.ts$', '\\.node\\.test\\.ts$'];
 
 function createNativeProject(platform, testRegex) {
-  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const { watchPlugins, testMatch, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   return {
     ...preset,
-    watchPlugins: undefined,
-    testMatch: undefined,
     testRegex,
     testPathIgnorePatterns: ['/node_modules/', ...nodeTestPatterns],
     // lucide-react-native publishes untranspiled .mjs files.
@@ -25,7 +23,10 @@ module.exports = {
       displayName: 'Node',
       testEnvironment: 'node',
       testRegex: nodeTestPatterns,
-      moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@assets/(.*)$': '<rootDir>/assets/$1' },
+      moduleNameMapper: {
+        '^@/(.*)$': '<rootDir>/src/$1',
+        '^@(assets|dev|test)/(.*)$': '<rootDir>/$1/$2',
+      },
     },
     createNativeProject('ios', '\\.test\\.tsx?$'),
     createNativeProject('android', '\\.platform\\.test\\.tsx?$'),
