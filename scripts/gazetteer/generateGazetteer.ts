@@ -1,0 +1,91 @@
+import { writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+import type { GazetteerData, ZoneCity } from '@/lib/gazetteer/format';
+
+import { addBorderTowns } from './borderTowns';
+import { groupByKeys } from './collections';
+import { COUNTRY_CODES, getCountryDisplayName } from './countries';
+import { applyCurrentNames, createNameId } from './currentNames';
+import { encodeQualifiers, listCountryPostings, listDivisionPostings } from './divisionTerms';
+import type { EncodedRows } from './encodeRows';
+import { encodeTerms } from './encodeTerms';
+import { applyPlaceLists } from './listedPlaces';
+import { applyRegionList } from './regions';
+import { readSourceTowns } from './sourceTowns';
+import { sortByWeight, type Town } from './town';
+import { listTownPostings } from './townTerms';
+import { selectZoneCities } from './zoneCities';
+import { listZonePostings } from './zoneTerms';
+
+const OUTPUT_DIRECTORY = path.join(__dirname, '..', '..', 'assets', 'data');
+const MIN_POPULATION = 5000;
+const MAX_FILE_BYTES = 5_000_000;
+
+function writeDataFile(fileName: string, data: object): void {
+  const contents = `${JSON.stringify(data)}\n`;
+  const byteCount = Buffer.byteLength(contents);
+  if (byteCount >= MAX_FILE_BYTES) {
+    throw new RangeError(`${fileName} has ${byteCount} bytes; the limit is ${MAX_FILE_BYTES}`);
+  }
+  writeFileSync(path.join(OUTPUT_DIRECTORY, fileName), contents);
+  console.log(`${fileName}: ${byteCount} bytes`);
+}
+
+/** Of towns that would look the same in a list of results, returns only the best known. */
+function removeDuplicates(towns: readonly Town[]): Town[] {
+  const groups = groupByKeys(sortByWeight(towns), (town) => [
+    `${createNameId(town.countryCode, town.name)} ${town.region}`,
+  ]);
+  return [...groups.values()].map(([town]) => town);
+}
+
+function buildGazetteer(encoded: EncodedRows, zoneCities: Map<string, Town>): GazetteerData {
+  const searchableTowns = removeDuplicates(encoded.towns);
+  const postings = [
+    ...searchableTowns.flatMap(listTownPostings),
+    ...listDivisionPostings(searchableTowns, 'region'),
+    ...listDivisionPostings(searchableTowns, 'subregion'),
+    ...listCountryPostings(searchableTowns),
+    ...listZonePostings(searchableTowns, zoneCities),
+  ];
+  return {
+    rows: encoded.rows,
+    ...encodeTerms(postings, encoded.towns),
+    ...encodeQualifiers(encoded.regionSamples),
+  };
+}
+
+function createZoneCity({ name, region, countryCode, lat, lon }: Town): ZoneCity {
+  return { name, region, countryCode, lat, lon };
+}
+
+function generateGazetteer(): void {
+  const sourceTowns = readSourceTowns();
+  const towns = applyPlaceLists(applyRegionList(applyCurrentNames(sourceTowns)));
+  const zoneCities = selectZoneCities(towns);
+  const initialTowns = towns.filter(
+    (town) =>
+      town.population >= MIN_POPULATION ||
+      town.isListed ||
+      town.category === 'capital' ||
+      zoneCities.get(town.timeZone) === town,
+  );
+  const encoded = addBorderTowns(initialTowns, towns);
+  const borderRowCount = encoded.towns.length - initialTowns.length;
+  console.log(`${encoded.towns.length} rows, of which ${borderRowCount} are border towns`);
+  console.log(`${towns.filter((town) => town.isListed).length} rows are from the maintained lists`);
+  console.log(`All ${sourceTowns.length} source towns resolve to their reference zone's offsets`);
+
+  writeDataFile('gazetteer.json', buildGazetteer(encoded, zoneCities));
+  writeDataFile(
+    'zone-cities.json',
+    Object.fromEntries([...zoneCities].map(([timeZone, town]) => [timeZone, createZoneCity(town)])),
+  );
+  writeDataFile(
+    'country-names.json',
+    Object.fromEntries(COUNTRY_CODES.map((code) => [code, getCountryDisplayName(code)])),
+  );
+}
+
+generateGazetteer();

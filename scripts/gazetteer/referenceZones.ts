@@ -1,0 +1,44 @@
+import { find as findBoundaryZones } from 'geo-tz/all';
+import moment from 'moment-timezone';
+
+import { getOfficialZone } from '@/lib/gazetteer/zoneLookup';
+import type { Coordinates } from '@/lib/place';
+import { createBundledZoneRules, hasEqualOffsets } from '@/lib/timezone';
+
+/** The years over which zones are compared. It is fixed, so that the output is deterministic. */
+export const REFERENCE_PERIOD = { startMs: Date.UTC(2027, 0), endMs: Date.UTC(2029, 0) };
+
+export const zoneRules = createBundledZoneRules();
+const equivalenceCache = new Map<string, boolean>();
+
+export function isEquivalentZone(firstZone: string, secondZone: string): boolean {
+  const cacheKey = `${firstZone} ${secondZone}`;
+  const isEquivalent =
+    equivalenceCache.get(cacheKey) ??
+    hasEqualOffsets(firstZone, secondZone, REFERENCE_PERIOD, zoneRules);
+  equivalenceCache.set(cacheKey, isEquivalent);
+  return isEquivalent;
+}
+
+/** Returns the zones whose boundaries contain `point`: none at sea, several in a disputed area. */
+export function listBoundaryZones({ lat, lon }: Coordinates): string[] {
+  const zones = findBoundaryZones(lat, lon).filter((zone) => !zone.startsWith('Etc/'));
+  return [...new Set(zones.map(getOfficialZone))];
+}
+
+export function isCountryZone(countryCode: string, timeZone: string): boolean {
+  // tzdata has no entry for Kosovo, which is in Serbia's zone.
+  return moment.tz.zonesForCountry(countryCode === 'XK' ? 'RS' : countryCode).includes(timeZone);
+}
+
+/** Returns the boundary zone at `point` if it is unique and the country's, else `fallbackZone`. */
+export function getReferenceZone(
+  point: Coordinates,
+  countryCode: string,
+  fallbackZone: string,
+): string {
+  const zones = listBoundaryZones(point);
+  return zones.length === 1 && isCountryZone(countryCode, zones[0])
+    ? zones[0]
+    : getOfficialZone(fallbackZone);
+}

@@ -1,0 +1,51 @@
+import { isValidCoordinates, type Coordinates } from '@/lib/place';
+import { DAY_MS, getCanonicalZone, hasEqualOffsets, type ZoneRules } from '@/lib/timezone';
+
+import type { GazetteerEntry } from './format';
+import { loadGazetteer } from './lazyModules';
+import { findNearestRow } from './nearestRow';
+import { readEntry, readTimeZone } from './rowTable';
+import { lookUpRasterZone, lookUpZone } from './zoneLookup';
+
+const LEAP_YEAR_MS = 366 * DAY_MS;
+
+/** Returns the canonical zone id at the coordinates, or null if they are invalid. */
+export function resolveTimeZone(lat: number, lon: number): string | null {
+  const point = { lat, lon };
+  return isValidCoordinates(point) ? lookUpZone(loadGazetteer().rows, point) : null;
+}
+
+/**
+ * Returns the resolved zone, followed by tz-lookup's zone if their offsets differ at any time in
+ * the year from `nowMs`. Returns no zone for invalid `coordinates`.
+ */
+export function listTimeZoneCandidates(
+  coordinates: Coordinates,
+  nowMs: number,
+  zoneRules: ZoneRules,
+): string[] {
+  if (!isValidCoordinates(coordinates)) {
+    return [];
+  }
+  const resolvedZone = lookUpZone(loadGazetteer().rows, coordinates);
+  const rasterZone = lookUpRasterZone(coordinates);
+  const comingYear = { startMs: nowMs, endMs: nowMs + LEAP_YEAR_MS };
+  return hasEqualOffsets(resolvedZone, rasterZone, comingYear, zoneRules)
+    ? [resolvedZone]
+    : [resolvedZone, rasterZone];
+}
+
+/** Returns the nearest entry at any distance, from `timeZone` if that zone has one. */
+export function findNearestEntry(coordinates: Coordinates, timeZone?: string): GazetteerEntry {
+  const { rows } = loadGazetteer();
+  const canonicalZone = timeZone && getCanonicalZone(timeZone);
+  const isInZone =
+    canonicalZone && rows.timeZones.includes(canonicalZone)
+      ? (rowIndex: number): boolean => readTimeZone(rows, rowIndex) === canonicalZone
+      : undefined;
+  const rowIndex = findNearestRow(rows, coordinates, Infinity, isInZone);
+  if (rowIndex === null) {
+    throw new RangeError(`coordinates ${coordinates.lat}, ${coordinates.lon} are not finite`);
+  }
+  return readEntry(rows, rowIndex);
+}
