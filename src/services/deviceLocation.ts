@@ -18,6 +18,9 @@ export const REQUEST_TIMEOUT_MS = 120_000;
 export const FIX_TIMEOUT_MS = 15_000;
 export const GEOCODE_TIMEOUT_MS = 5_000;
 
+/** In a browser, expo-location defaults `maximumAge` to Infinity, which repeats the first fix. */
+const FIX_OPTIONS = { accuracy: Location.Accuracy.Balanced, maximumAge: 0 };
+
 function createFailure(reason: PositionFailure): PositionResult {
   return { kind: 'failure', reason };
 }
@@ -33,9 +36,7 @@ async function runPositionTask(
 }
 
 async function readFix(): Promise<PositionResult> {
-  const { coords } = await Location.getCurrentPositionAsync({
-    accuracy: Location.Accuracy.Balanced,
-  });
+  const { coords } = await Location.getCurrentPositionAsync(FIX_OPTIONS);
   const coordinates = { lat: coords.latitude, lon: coords.longitude };
   return isValidCoordinates(coordinates)
     ? { kind: 'position', coordinates }

@@ -46,9 +46,12 @@ beforeEach(() => {
 afterEach(() => jest.useRealTimers());
 
 describe('requestPosition', () => {
-  it('returns the unrounded fix, requested at balanced accuracy', async () => {
+  it('returns the unrounded fix, requested uncached at balanced accuracy', async () => {
     expect(await requestPosition()).toEqual({ kind: 'position', coordinates: LISBON });
-    expect(getCurrentPositionAsync).toHaveBeenCalledWith({ accuracy: BALANCED_ACCURACY });
+    expect(getCurrentPositionAsync).toHaveBeenCalledWith({
+      accuracy: BALANCED_ACCURACY,
+      maximumAge: 0,
+    });
   });
 
   it.each([
