@@ -1,7 +1,6 @@
 import {
   DAY_MINUTES,
   getZonedTime,
-  isSameZone,
   listTransitions,
   type EpochDay,
   type Interval,
@@ -11,7 +10,7 @@ import {
 
 import { getWallMinutes } from './hours';
 import { getIntervalMinutes, isEmptyInterval } from './intervals';
-import { getDayInterval, getLocalDay } from './localTime';
+import { getDayInterval, getLocalDay, hasOneZone } from './localTime';
 import { PLACE_SLOTS, type PlaceSlot, type ZonedHours } from './schema';
 import { findActiveShift, findShift, getStartDayOffset, type Shift } from './shifts';
 
@@ -37,8 +36,7 @@ export function listClockChanges(
   interval: Interval,
   zoneRules: ZoneRules,
 ): ClockChange[] {
-  const hasOneZone = isSameZone(schedule.basePlace.timeZone, schedule.currentPlace.timeZone);
-  return (hasOneZone ? (['currentPlace'] as const) : PLACE_SLOTS)
+  return (hasOneZone(schedule) ? (['currentPlace'] as const) : PLACE_SLOTS)
     .flatMap((slot) => {
       const { timeZone } = schedule[slot];
       return listTransitions(timeZone, interval, zoneRules).map((transition) => ({

@@ -1,10 +1,4 @@
-import {
-  HOUR_MINUTES,
-  WEEK_DAYS,
-  type EpochDay,
-  type Interval,
-  type ZoneRules,
-} from '@/lib/timezone';
+import { HOUR_MINUTES, type EpochDay, type Interval, type ZoneRules } from '@/lib/timezone';
 
 import {
   findStartChange,
@@ -24,9 +18,6 @@ import type { ZonedHours } from './schema';
 import { findActiveShift, isWorkday, listCandidateShifts, type Shift } from './shifts';
 
 const NIGHT_END_MINUTE = 5 * HOUR_MINUTES;
-
-/** How far ahead Week and Day detail go: a year, in whole weeks. */
-export const MAX_WEEK_INDEX = 52;
 
 /** `carriedFree` is a free window of the previous date's awake range. */
 export type SegmentKind = 'work' | 'free' | 'carriedFree' | 'asleep';
@@ -121,15 +112,4 @@ export function buildDayModel(
       (shift) => findStartChange(schedule, shift, zoneRules) ?? [],
     ),
   };
-}
-
-/** Builds the seven consecutive days from `firstDay`. */
-export function buildWeekModel(
-  schedule: ZonedHours,
-  firstDay: EpochDay,
-  zoneRules: ZoneRules,
-): DayModel[] {
-  return Array.from({ length: WEEK_DAYS }, (_, dayIndex) =>
-    buildDayModel(schedule, firstDay + dayIndex, zoneRules),
-  );
 }

@@ -9,3 +9,4 @@ export * from './localTime';
 export * from './schema';
 export * from './shifts';
 export * from './status';
+export * from './week';

@@ -1,6 +1,7 @@
 import {
   DAY_MINUTES,
   getZonedTime,
+  isSameZone,
   parseIsoTime,
   resolveWallTime,
   selectInstant,
@@ -35,6 +36,22 @@ export function getTimeSpan(
 /** A span that ends at 00:00 does not cross that midnight. */
 export function crossesMidnight({ start, end }: TimeSpan): boolean {
   return end.epochDay > start.epochDay && end.minuteOfDay > 0;
+}
+
+export function hasOneZone({ basePlace, currentPlace }: ZonedHours): boolean {
+  return isSameZone(basePlace.timeZone, currentPlace.timeZone);
+}
+
+/** Positive when local time is ahead of base time at `epochMs`. */
+export function getOffsetDifferenceMinutes(
+  { basePlace, currentPlace }: ZonedHours,
+  epochMs: number,
+  zoneRules: ZoneRules,
+): number {
+  return (
+    zoneRules.getOffsetMinutes(currentPlace.timeZone, epochMs) -
+    zoneRules.getOffsetMinutes(basePlace.timeZone, epochMs)
+  );
 }
 
 export function getLocalDay(schedule: ZonedHours, epochMs: number, zoneRules: ZoneRules): EpochDay {

@@ -79,6 +79,10 @@ export function getStartDayOffset(shift: Shift): number {
   return shift.start.epochDay - shift.baseDay;
 }
 
+export function getEndDayOffset(shift: Shift): number {
+  return shift.end.epochDay - shift.baseDay;
+}
+
 /** Returns null when `baseDate` is not a workday. */
 export function convertShift(
   schedule: ZonedHours,
@@ -99,7 +103,7 @@ export function serializeShift(shift: Shift, baseDate: string): ConvertedShift {
     localStart: formatZonedIso(shift.start),
     localEnd: formatZonedIso(shift.end),
     startDayOffset: getStartDayOffset(shift),
-    endDayOffset: shift.end.epochDay - shift.baseDay,
+    endDayOffset: getEndDayOffset(shift),
     crossesMidnightLocal: crossesMidnight(shift),
     dstNote: shift.dstNote,
   };

@@ -4,6 +4,8 @@ export const DAY_MS = 86_400_000;
 export const HOUR_MINUTES = 60;
 export const DAY_MINUTES = 1440;
 export const WEEK_DAYS = 7;
+/** Length of the AM or the PM period. */
+export const PERIOD_HOURS = 12;
 
 /** A calendar date in no particular zone, as the count of days since 1970-01-01. */
 export type EpochDay = number;
@@ -63,4 +65,38 @@ export function parseIsoTime(time: string): number {
     throw new RangeError(`time "${time}" is not in the format HH:mm, from 00:00 to 23:59`);
   }
   return minuteOfDay;
+}
+
+export interface ClockFields {
+  hour: number;
+  /** From 1 to 12. */
+  hour12: number;
+  minute: number;
+  isPm: boolean;
+}
+
+export function getClockFields(minuteOfDay: number): ClockFields {
+  const hour = Math.floor((minuteOfDay % DAY_MINUTES) / HOUR_MINUTES);
+  return {
+    hour,
+    hour12: hour % PERIOD_HOURS || PERIOD_HOURS,
+    minute: minuteOfDay % HOUR_MINUTES,
+    isPm: hour >= PERIOD_HOURS,
+  };
+}
+
+export function getMinuteOfDay(hour: number, minute: number): number {
+  return hour * HOUR_MINUTES + minute;
+}
+
+/** Lists the seven weekdays, starting at `firstWeekday`. */
+export function listWeekdays(firstWeekday: number): number[] {
+  return Array.from({ length: WEEK_DAYS }, (_, index) => (firstWeekday + index) % WEEK_DAYS);
+}
+
+const DAYTIME_START_MINUTE = 6 * HOUR_MINUTES;
+const DAYTIME_END_MINUTE = 18 * HOUR_MINUTES;
+
+export function isDaytime(minuteOfDay: number): boolean {
+  return minuteOfDay >= DAYTIME_START_MINUTE && minuteOfDay < DAYTIME_END_MINUTE;
 }
