@@ -1,0 +1,3 @@
+export * from './createAppStore';
+export { INSTALL_MARKER, STORAGE_KEYS } from './persistence';
+export * from './state';
