@@ -1,0 +1,99 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Screen } from '@/components/Screen';
+import { SegmentMarker } from '@/components/SegmentMarker';
+import { Button, Caption, Column, Header, IconButton, Overline, Row } from '@/components/ui';
+import { useTextContext, useToday } from '@/hooks';
+import { formatOtherYear, t } from '@/i18n';
+import { buildWeekModel, getWeekStart, MAX_WEEK_INDEX } from '@/lib/schedule';
+import type { EpochDay } from '@/lib/timezone';
+import { space } from '@/theme';
+
+import { BASE_COLUMN_WIDTH, WeekRow } from '../components/WeekRow';
+
+const LEGEND_KINDS = ['work', 'free', 'asleep'] as const;
+
+export function WeekScreen(): ReactElement {
+  const navigation = useNavigation();
+  const context = useTextContext();
+  const { schedule, formatter, zoneRules } = context;
+  const today = useToday();
+  const [weekIndex, setWeekIndex] = useState(0);
+  const firstDay = getWeekStart(today, weekIndex);
+  const days = useMemo(
+    () => buildWeekModel(schedule, firstDay, zoneRules),
+    [schedule, firstDay, zoneRules],
+  );
+  const lastDay = days[days.length - 1].localDay;
+  const openDay = useCallback(
+    (localDay: EpochDay) => navigation.navigate('DayDetail', { localDay, origin: 'week' }),
+    [navigation],
+  );
+
+  const header = (
+    <Header
+      title={formatter.formatDateRange(firstDay, lastDay)}
+      subtitle={formatOtherYear(lastDay, today)}
+    >
+      {weekIndex > 0 && (
+        <Button
+          variant="link"
+          label={t('today.title')}
+          aria-label={t('week.backToToday')}
+          onPress={() => setWeekIndex(0)}
+        />
+      )}
+      <IconButton
+        icon={ChevronLeft}
+        label={t('week.previous')}
+        disabled={weekIndex === 0}
+        onPress={() => setWeekIndex(weekIndex - 1)}
+      />
+      <IconButton
+        icon={ChevronRight}
+        label={t('week.next')}
+        disabled={weekIndex === MAX_WEEK_INDEX}
+        onPress={() => setWeekIndex(weekIndex + 1)}
+      />
+    </Header>
+  );
+
+  return (
+    <Screen header={header}>
+      <Column gap="x2">
+        <Row gap="x3" style={styles.columnTitles}>
+          <Overline style={styles.baseTitle}>{schedule.basePlace.name}</Overline>
+          <Overline>{schedule.currentPlace.name}</Overline>
+        </Row>
+        {days.map((day, rowIndex) => (
+          <WeekRow
+            key={rowIndex}
+            day={day}
+            context={context}
+            today={today}
+            isFirstRow={rowIndex === 0}
+            onOpen={openDay}
+          />
+        ))}
+      </Column>
+      <Row aria-hidden wrap gap="x4" style={styles.legend}>
+        {LEGEND_KINDS.map((kind) => (
+          <Row key={kind}>
+            <SegmentMarker kind={kind} />
+            <Caption>{t(`segment.${kind}`)}</Caption>
+          </Row>
+        ))}
+      </Row>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  columnTitles: { alignItems: 'flex-end', paddingHorizontal: space.x3, paddingTop: space.x1 },
+  baseTitle: { width: BASE_COLUMN_WIDTH, flexShrink: 0 },
+  legend: { justifyContent: 'center' },
+});
