@@ -18,6 +18,14 @@ const MAVEN_PERMISSIONS = [
   'android.permission.USE_FINGERPRINT',
 ];
 
+const EXPECTED_RESOURCES: [relativePath: string, name: string, expected: string][] = [
+  ['values/strings.xml', 'app_name', APP_NAME],
+  ['values/strings.xml', 'expo_system_ui_user_interface_style', 'automatic'],
+  ['values/strings.xml', 'ExpoLocalization_supportsRTL', 'false'],
+  ['values/colors.xml', 'splashscreen_background', '#F6F8F9'],
+  ['values-night/colors.xml', 'splashscreen_background', '#0E1416'],
+];
+
 /** Applies the manifest merger's rule: the union of all permissions, less the app's removals. */
 export function mergePermissions(
   appManifest: AndroidConfig.Manifest.AndroidManifest,
@@ -50,12 +58,15 @@ function readTransferRules(resourceReference: string | undefined): string[] {
 export async function createAndroidChecks(androidDirectory: string): Promise<Check[]> {
   const mainDirectory = path.join(androidDirectory, 'app/src/main');
 
-  async function readResource(relativePath: string, name: string): Promise<string | undefined> {
-    const { resources } = await Resources.readResourcesXMLAsync({
-      path: path.join(mainDirectory, 'res', relativePath),
-    });
-    return (resources.string ?? resources.color)?.find(({ $ }) => $.name === name)?._;
-  }
+  const resourceChecks = await Promise.all(
+    EXPECTED_RESOURCES.map(async ([relativePath, name, expected]) => {
+      const { resources } = await Resources.readResourcesXMLAsync({
+        path: path.join(mainDirectory, 'res', relativePath),
+      });
+      const resource = (resources.string ?? resources.color)?.find(({ $ }) => $.name === name);
+      return createCheck(`${name} in ${relativePath}`, resource?._, expected);
+    }),
+  );
 
   const [appManifest, ...libraryManifests] = await Promise.all(
     [
@@ -72,7 +83,7 @@ export async function createAndroidChecks(androidDirectory: string): Promise<Che
   );
 
   return [
-    createCheck('name', await readResource('values/strings.xml', 'app_name'), APP_NAME),
+    ...resourceChecks,
     createCheck('application id', listCaptures(buildScript, /applicationId '(.+)'/g), [
       APP_IDENTIFIER,
     ]),
@@ -90,26 +101,6 @@ export async function createAndroidChecks(androidDirectory: string): Promise<Che
       ['include domain="sharedpref" path="."', 'exclude domain="sharedpref" path="SecureStore"'],
     ),
     createCheck('portrait only', activity['android:screenOrientation'], 'portrait'),
-    createCheck(
-      'automatic dark mode',
-      await readResource('values/strings.xml', 'expo_system_ui_user_interface_style'),
-      'automatic',
-    ),
-    createCheck(
-      'right-to-left layout is off',
-      await readResource('values/strings.xml', 'ExpoLocalization_supportsRTL'),
-      'false',
-    ),
-    createCheck(
-      'light splash screen',
-      await readResource('values/colors.xml', 'splashscreen_background'),
-      '#F6F8F9',
-    ),
-    createCheck(
-      'dark splash screen',
-      await readResource('values-night/colors.xml', 'splashscreen_background'),
-      '#0E1416',
-    ),
     createCheck('adaptive icon layers', listCaptures(launcherIcon, /<(\w+) android:drawable/g), [
       'background',
       'foreground',
