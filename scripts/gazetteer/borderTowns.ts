@@ -1,25 +1,28 @@
+import type { RowTable } from '@/lib/gazetteer/format';
 import { lookUpZone } from '@/lib/gazetteer/zoneLookup';
 
-import { encodeRows, type EncodedRows } from './encodeRows';
-import { isEquivalentZone } from './referenceZones';
+import { encodeRows } from './encodeRows';
+import { isEquivalentZone, type ZonedPoint } from './referenceZones';
 import type { Town } from './town';
 
+/** Returns the `points` that `rows` resolves to other offsets than those of their own zone. */
+export function selectMisresolved<Point extends ZonedPoint>(
+  rows: RowTable,
+  points: readonly Point[],
+): Point[] {
+  return points.filter((point) => !isEquivalentZone(lookUpZone(rows, point), point.timeZone));
+}
+
 /**
- * Returns the rows of `initialTowns` plus those of `allTowns` that would otherwise resolve to a
+ * Returns `initialTowns` plus those of `allTowns` that would otherwise resolve to a
  * wrong offset. An added row can capture a town across the border, so this repeats until stable.
  */
-export function addBorderTowns(
-  initialTowns: readonly Town[],
-  allTowns: readonly Town[],
-): EncodedRows {
+export function addBorderTowns(initialTowns: readonly Town[], allTowns: readonly Town[]): Town[] {
   const rowTowns = new Set(initialTowns);
   for (;;) {
-    const encoded = encodeRows(rowTowns);
-    const wrongTowns = allTowns.filter(
-      (town) => !isEquivalentZone(lookUpZone(encoded.rows, town), town.timeZone),
-    );
+    const wrongTowns = selectMisresolved(encodeRows(rowTowns).rows, allTowns);
     if (wrongTowns.length === 0) {
-      return encoded;
+      return [...rowTowns];
     }
     if (wrongTowns.every((town) => rowTowns.has(town))) {
       const names = wrongTowns.map((town) => `${town.name} (${town.countryCode})`);

@@ -78,7 +78,14 @@ export function listDivisionPostings(
     const weight = eponym
       ? getTownWeight(eponym)
       : getPopulationWeight(population) - (level === 'subregion' ? SUBREGION_PENALTY : 0);
-    const results = selectTowns(eponym ?? findLargestTown(members), members, MAX_REGION_TOWN_COUNT);
+    // The other large towns of such a division are mostly its suburbs.
+    const results = eponym
+      ? selectTowns(
+          eponym,
+          members.filter((town) => town.listTier),
+          MAX_REGION_TOWN_COUNT,
+        )
+      : selectTowns(findLargestTown(members), members, MAX_REGION_TOWN_COUNT);
     return createOrderedPostings(
       keys,
       results,

@@ -3,14 +3,16 @@ import path from 'node:path';
 
 import type { GazetteerData, ZoneCity } from '@/lib/gazetteer/format';
 
+import { listAnchors } from './anchors';
 import { addBorderTowns } from './borderTowns';
 import { groupByKeys } from './collections';
 import { COUNTRY_CODES, getCountryDisplayName } from './countries';
 import { applyCurrentNames, createNameId } from './currentNames';
 import { encodeQualifiers, listCountryPostings, listDivisionPostings } from './divisionTerms';
-import type { EncodedRows } from './encodeRows';
+import { encodeRows, type EncodedRows } from './encodeRows';
 import { encodeTerms } from './encodeTerms';
 import { applyPlaceLists } from './listedPlaces';
+import { isNearBoundary } from './referenceZones';
 import { applyRegionList } from './regions';
 import { readSourceTowns } from './sourceTowns';
 import { sortByWeight, type Town } from './town';
@@ -41,7 +43,7 @@ function removeDuplicates(towns: readonly Town[]): Town[] {
 }
 
 function buildGazetteer(encoded: EncodedRows, zoneCities: Map<string, Town>): GazetteerData {
-  const searchableTowns = removeDuplicates(encoded.towns);
+  const searchableTowns = removeDuplicates(encoded.towns.filter((town) => town.name !== ''));
   const postings = [
     ...searchableTowns.flatMap(listTownPostings),
     ...listDivisionPostings(searchableTowns, 'region'),
@@ -60,21 +62,35 @@ function createZoneCity({ name, region, countryCode, lat, lon }: Town): ZoneCity
   return { name, region, countryCode, lat, lon };
 }
 
+function selectRowTowns(towns: readonly Town[], zoneCities: ReadonlyMap<string, Town>): Town[] {
+  const initialTowns = towns.filter(
+    (town) =>
+      town.population >= MIN_POPULATION ||
+      town.listTier !== null ||
+      town.isLikelyDestination ||
+      zoneCities.get(town.timeZone) === town,
+  );
+  const boundaryTowns = towns.filter(isNearBoundary);
+  const namedTowns = addBorderTowns(initialTowns, boundaryTowns);
+  // findNearestEntry relies on every zone of the table having a named row.
+  const anchors = listAnchors(namedTowns, boundaryTowns).filter(({ timeZone }) =>
+    zoneCities.has(timeZone),
+  );
+  const rowTowns = addBorderTowns([...namedTowns, ...anchors], towns);
+  console.table({
+    rows: rowTowns.length,
+    'listed places': towns.filter((town) => town.listTier !== null).length,
+    'border towns': rowTowns.length - initialTowns.length - anchors.length,
+    anchors: anchors.length,
+  });
+  return rowTowns;
+}
+
 function generateGazetteer(): void {
   const sourceTowns = readSourceTowns();
   const towns = applyPlaceLists(applyRegionList(applyCurrentNames(sourceTowns)));
   const zoneCities = selectZoneCities(towns);
-  const initialTowns = towns.filter(
-    (town) =>
-      town.population >= MIN_POPULATION ||
-      town.isListed ||
-      town.category === 'capital' ||
-      zoneCities.get(town.timeZone) === town,
-  );
-  const encoded = addBorderTowns(initialTowns, towns);
-  const borderRowCount = encoded.towns.length - initialTowns.length;
-  console.log(`${encoded.towns.length} rows, of which ${borderRowCount} are border towns`);
-  console.log(`${towns.filter((town) => town.isListed).length} rows are from the maintained lists`);
+  const encoded = encodeRows(selectRowTowns(towns, zoneCities));
   console.log(`All ${sourceTowns.length} source towns resolve to their reference zone's offsets`);
 
   writeDataFile('gazetteer.json', buildGazetteer(encoded, zoneCities));

@@ -32,3 +32,13 @@ export function translatePoint(
     lon: ((lon + 540) % 360) - 180,
   };
 }
+
+export function listRingPoints(
+  center: Coordinates,
+  radiusKm: number,
+  pointCount: number,
+): Coordinates[] {
+  return Array.from({ length: pointCount }, (_, index) =>
+    translatePoint(center, radiusKm, (2 * Math.PI * index) / pointCount),
+  );
+}

@@ -41,10 +41,13 @@ export function readList(listName: string): ListEntry[] {
     });
 }
 
-/** Calls `applyEntry` for every entry of a list, then throws one error that names all failures. */
-export function applyList(listName: string, applyEntry: (entry: ListEntry) => void): void {
+/** Calls `applyEntry` for each of `entries`, then throws one error that names all failures. */
+export function applyEntries<Entry extends ListEntry>(
+  entries: readonly Entry[],
+  applyEntry: (entry: Entry) => void,
+): void {
   const failures: string[] = [];
-  for (const entry of readList(listName)) {
+  for (const entry of entries) {
     try {
       applyEntry(entry);
     } catch (error) {
@@ -52,6 +55,6 @@ export function applyList(listName: string, applyEntry: (entry: ListEntry) => vo
     }
   }
   if (failures.length > 0) {
-    throw new Error(`list "${listName}" has invalid entries:\n${failures.join('\n')}`);
+    throw new Error(`the maintained lists have invalid entries:\n${failures.join('\n')}`);
   }
 }

@@ -4,26 +4,31 @@ import { groupByKeys } from './collections';
 import { createNameId } from './currentNames';
 import { encodeRows, type EncodedRows } from './encodeRows';
 import { selectNearest } from './geometry';
-import { applyList, type ListEntry } from './listFile';
+import { applyEntries, readList, type ListEntry } from './listFile';
 import { isCountryZone, listBoundaryZones } from './referenceZones';
-import { findLargestTown, listOwnNames, type Town } from './town';
+import { createTown, findLargestTown, listOwnNames, type Town } from './town';
 
-const LIST_CATEGORIES: Record<string, Town['category']> = {
-  townsAfrica: 'town',
-  townsAmericas: 'town',
-  townsAsia: 'town',
-  townsEurope: 'town',
-  townsOceania: 'town',
-  districts: 'district',
-  areas: 'area',
+type ListTraits = Pick<Town, 'category' | 'listTier'>;
+
+const MAJOR_TOWN: ListTraits = { category: 'town', listTier: 'major' };
+const PLACE_LISTS: Record<string, ListTraits> = {
+  townsAfrica: MAJOR_TOWN,
+  townsAmericas: MAJOR_TOWN,
+  townsAsia: MAJOR_TOWN,
+  townsEurope: MAJOR_TOWN,
+  townsOceania: MAJOR_TOWN,
+  villages: { category: 'town', listTier: 'minor' },
+  districts: { category: 'district', listTier: 'major' },
+  areas: { category: 'area', listTier: 'major' },
 };
 
 const MAX_NAMESAKE_DISTANCE_KM = 15;
-const MAX_NEIGHBOR_DISTANCE_KM = 150;
+const MAX_NEIGHBOR_DISTANCE_KM = 250;
 
 /** Returns a new town for an entry that GeoNames lacks, after it verifies the coordinates. */
-function createTown(entry: ListEntry, category: Town['category'], source: EncodedRows): Town {
-  const { label: countryCode, name, point } = entry;
+function createListedTown(entry: ListEntry & ListTraits, source: EncodedRows): Town {
+  const { name, point } = entry;
+  const [countryCode, listedRegion] = entry.label.split('/');
   if (!point) {
     throw new RangeError('no source town has this name, so the entry needs coordinates');
   }
@@ -38,20 +43,17 @@ function createTown(entry: ListEntry, category: Town['category'], source: Encode
     throw new RangeError(`${point.lat}, ${point.lon} is not in ${countryCode} or near its towns`);
   }
   const { region, subregion } = source.towns[neighborIndex];
-  return {
+  return createTown({
     name,
-    region,
-    subregion,
+    region: (listedRegion ?? region) || null,
+    subregion: listedRegion === undefined ? subregion : null,
     countryCode,
     ...point,
     timeZone,
-    spellings: [],
     aliases: entry.aliases,
-    alternateNames: [],
-    population: 0,
-    category,
-    isListed: true,
-  };
+    category: entry.category,
+    listTier: entry.listTier,
+  });
 }
 
 /** Returns a function that finds the source town of an entry by name, else by alternate name. */
@@ -62,9 +64,10 @@ function createTownFinder(towns: readonly Town[]): (entry: ListEntry) => Town | 
     ),
   );
   return ({ label, name, aliases, point }) => {
+    const [countryCode] = label.split('/');
     for (const index of indexes) {
       const namesakes = [name, ...aliases].flatMap(
-        (text) => index.get(createNameId(label, text)) ?? [],
+        (text) => index.get(createNameId(countryCode, text)) ?? [],
       );
       const town = point
         ? selectNearest(namesakes, point, MAX_NAMESAKE_DISTANCE_KM)
@@ -87,27 +90,28 @@ export function applyPlaceLists(towns: readonly Town[]): Town[] {
   const replacements = new Map<Town, Town>();
   const additions: Town[] = [];
 
-  for (const [listName, category] of Object.entries(LIST_CATEGORIES)) {
-    applyList(listName, (entry) => {
-      const { name, aliases } = entry;
-      const town = findTown(entry);
-      if (!town || (category !== 'town' && !listOwnNames(town).includes(name))) {
-        additions.push(createTown(entry, category, source));
-      } else if (replacements.has(town)) {
-        throw new RangeError(`source town "${town.name}" is listed twice`);
-      } else {
-        const isCapital = town.category === 'capital';
-        const listedCategory = category === 'district' ? category : 'town';
-        replacements.set(town, {
-          ...town,
-          name,
-          aliases,
-          spellings: listOwnNames(town),
-          category: isCapital ? 'capital' : listedCategory,
-          isListed: true,
-        });
-      }
-    });
-  }
+  const entries = Object.entries(PLACE_LISTS).flatMap(([listName, traits]) =>
+    readList(listName).map((entry) => ({ ...entry, ...traits })),
+  );
+  applyEntries(entries, (entry) => {
+    const { name, aliases, category, listTier } = entry;
+    const town = findTown(entry);
+    if (!town || (category !== 'town' && !listOwnNames(town).includes(name))) {
+      additions.push(createListedTown(entry, source));
+    } else if (replacements.has(town)) {
+      throw new RangeError(`source town "${town.name}" is listed twice`);
+    } else {
+      const isCapital = town.category === 'capital';
+      const listedCategory = category === 'district' ? category : 'town';
+      replacements.set(town, {
+        ...town,
+        name,
+        aliases,
+        spellings: listOwnNames(town),
+        category: isCapital ? 'capital' : listedCategory,
+        listTier,
+      });
+    }
+  });
   return [...towns.map((town) => replacements.get(town) ?? town), ...additions];
 }

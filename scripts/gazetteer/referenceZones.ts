@@ -5,6 +5,15 @@ import { getOfficialZone } from '@/lib/gazetteer/zoneLookup';
 import type { Coordinates } from '@/lib/place';
 import { createBundledZoneRules, hasEqualOffsets } from '@/lib/timezone';
 
+import { listRingPoints } from './geometry';
+
+export interface ZonedPoint extends Coordinates {
+  timeZone: string;
+}
+
+const BOUNDARY_RING_RADII_KM = [2.5, 10, 20];
+const BOUNDARY_RING_POINT_COUNT = 8;
+
 /** The years over which zones are compared. It is fixed, so that the output is deterministic. */
 export const REFERENCE_PERIOD = { startMs: Date.UTC(2027, 0), endMs: Date.UTC(2029, 0) };
 
@@ -12,6 +21,9 @@ export const zoneRules = createBundledZoneRules();
 const equivalenceCache = new Map<string, boolean>();
 
 export function isEquivalentZone(firstZone: string, secondZone: string): boolean {
+  if (firstZone === secondZone) {
+    return true;
+  }
   const cacheKey = `${firstZone} ${secondZone}`;
   const isEquivalent =
     equivalenceCache.get(cacheKey) ??
@@ -41,4 +53,23 @@ export function getReferenceZone(
   return zones.length === 1 && isCountryZone(countryCode, zones[0])
     ? zones[0]
     : getOfficialZone(fallbackZone);
+}
+
+/** Returns those of `points` that have exactly one boundary zone, with that zone. */
+export function labelPoints<Point extends Coordinates>(
+  points: readonly Point[],
+): (Point & ZonedPoint)[] {
+  return points.flatMap((point) => {
+    const zones = listBoundaryZones(point);
+    return zones.length === 1 ? [{ ...point, timeZone: zones[0] }] : [];
+  });
+}
+
+/** Returns whether a zone with other offsets lies on one of several rings around `point`. */
+export function isNearBoundary(point: ZonedPoint): boolean {
+  return BOUNDARY_RING_RADII_KM.flatMap((radiusKm) =>
+    listRingPoints(point, radiusKm, BOUNDARY_RING_POINT_COUNT),
+  )
+    .flatMap(listBoundaryZones)
+    .some((zone) => !isEquivalentZone(zone, point.timeZone));
 }

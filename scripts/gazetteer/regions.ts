@@ -1,11 +1,11 @@
 import { createNameId } from './currentNames';
-import { applyList, readList } from './listFile';
+import { applyEntries, readList } from './listFile';
 import type { Town } from './town';
 
-const LIST_NAME = 'regions';
+const listedRegions = readList('regions');
 
 const aliasesByRegion = new Map(
-  readList(LIST_NAME).map(({ label, name, aliases }) => [createNameId(label, name), aliases]),
+  listedRegions.map(({ label, name, aliases }) => [createNameId(label, name), aliases]),
 );
 
 /** Returns `towns` with each listed region renamed to the first name of its entry. */
@@ -16,7 +16,7 @@ export function applyRegionList(towns: readonly Town[]): Town[] {
     ),
   );
   const displayNames = new Map<string, string>();
-  applyList(LIST_NAME, ({ label, name, aliases }) => {
+  applyEntries(listedRegions, ({ label, name, aliases }) => {
     const divisionId = [name, ...aliases]
       .map((text) => createNameId(label, text))
       .find((id) => divisionIds.has(id));

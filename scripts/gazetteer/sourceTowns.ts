@@ -21,6 +21,14 @@ const CATEGORIES: Partial<Record<string, Town['category']>> = {
   PPLW: 'district',
 };
 
+/** National and regional capitals. */
+const SEAT_FEATURE_CODES = ['PPLC', 'PPLA'];
+const AIRPORT_CODE = /(^|,)[A-Z]{3}(,|$)/;
+
+/** The source has no coastline, so low elevation stands in for it. */
+const MAX_COASTAL_ELEVATION_METERS = 20;
+const MIN_COASTAL_POPULATION = 1000;
+
 /** Returns the coordinates at the precision of the data file. */
 export function parseCoordinates(lat: string, lon: string): Coordinates {
   return {
@@ -32,8 +40,11 @@ export function parseCoordinates(lat: string, lon: string): Coordinates {
 function parseTown(line: string): SourceTown {
   const columns = line.split('\t');
   const [, name, asciiName, alternateNames, lat, lon, , featureCode, countryCode] = columns;
-  const { 10: divisionCode, 14: population, 17: timeZone } = columns;
+  const { 10: divisionCode, 14: population, 16: elevationMeters, 17: timeZone } = columns;
   const point = parseCoordinates(lat, lon);
+  const isCoastalTown =
+    Number(elevationMeters) <= MAX_COASTAL_ELEVATION_METERS &&
+    Number(population) >= MIN_COASTAL_POPULATION;
   return {
     name,
     region: null,
@@ -46,7 +57,11 @@ function parseTown(line: string): SourceTown {
     alternateNames: alternateNames.split(',').filter(Boolean),
     population: Number(population),
     category: CATEGORIES[featureCode] ?? 'town',
-    isListed: false,
+    listTier: null,
+    isLikelyDestination:
+      SEAT_FEATURE_CODES.includes(featureCode) ||
+      AIRPORT_CODE.test(alternateNames) ||
+      isCoastalTown,
     divisionCode: `${countryCode}.${divisionCode}`,
   };
 }

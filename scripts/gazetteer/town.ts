@@ -1,5 +1,7 @@
 import type { GazetteerEntry } from '@/lib/gazetteer/format';
 
+export type ListTier = 'major' | 'minor';
+
 /** A place during generation: a GeoNames town, or an addition from a maintained list. */
 export interface Town extends GazetteerEntry {
   /** Other spellings of `name` that rank as the name itself, such as its ASCII form. */
@@ -12,25 +14,50 @@ export interface Town extends GazetteerEntry {
   subregion: string | null;
   population: number;
   category: 'capital' | 'town' | 'district' | 'area';
-  isListed: boolean;
+  /** The tier of the maintained list that names the town, if one does. */
+  listTier: ListTier | null;
+  /** Whether the town gets a row even if its population is small. */
+  isLikelyDestination: boolean;
 }
 
 const PROMINENCE_BONUS = 50;
 const DISTRICT_PENALTY = 60;
-const MIN_LISTED_WEIGHT = 520;
-const MIN_WEIGHTED_POPULATION = 100;
+const MIN_LISTED_WEIGHTS: Record<ListTier, number> = { major: 520, minor: 400 };
+const AREA_WEIGHT = 560;
+const MIN_WEIGHTED_POPULATION = 1000;
+
+/** Returns an unlisted town of unknown population, except where `fields` says otherwise. */
+export function createTown(fields: GazetteerEntry & Partial<Town>): Town {
+  return {
+    spellings: [],
+    aliases: [],
+    alternateNames: [],
+    subregion: null,
+    population: 0,
+    category: 'town',
+    listTier: null,
+    isLikelyDestination: false,
+    ...fields,
+  };
+}
 
 export function getPopulationWeight(population: number): number {
   return Math.round(100 * Math.log10(Math.max(population, MIN_WEIGHTED_POPULATION)));
 }
 
-/** Returns the search weight of `town`. A listed village ranks as a city of about 300,000. */
+/** Returns the search weight of `town`. A small listed town counts as 400,000 or 25,000 people. */
 export function getTownWeight(town: Town): number {
+  if (town.category === 'area') {
+    return AREA_WEIGHT;
+  }
   const weight = getPopulationWeight(town.population);
   const penalty = town.category === 'district' ? DISTRICT_PENALTY : 0;
-  if (town.isListed) {
+  if (town.listTier) {
     return (
-      Math.max(weight + PROMINENCE_BONUS, MIN_LISTED_WEIGHT + Math.round(weight / 10)) - penalty
+      Math.max(
+        weight + PROMINENCE_BONUS,
+        MIN_LISTED_WEIGHTS[town.listTier] + Math.round(weight / 10),
+      ) - penalty
     );
   }
   return weight + (town.category === 'capital' ? PROMINENCE_BONUS : 0) - penalty;

@@ -6,8 +6,8 @@ import { getPopulationWeight, getTownWeight, type Town } from './town';
 
 /** These thresholds keep the data file under its size limit. */
 const MIN_TRAILING_WORDS_WEIGHT = getPopulationWeight(30_000);
-const MIN_ALTERNATE_WEIGHT = getPopulationWeight(30_000);
-const MIN_NON_LATIN_WEIGHT = getPopulationWeight(300_000);
+const MIN_ALTERNATE_WEIGHT = getPopulationWeight(35_000);
+const MIN_NON_LATIN_WEIGHT = getPopulationWeight(1_000_000);
 const MAX_ALTERNATE_LENGTH = 24;
 
 /** GeoNames writes machine transliterations ("li si ben") in lower case, which this excludes. */
@@ -16,12 +16,13 @@ const NON_LATIN_NAME =
   /^[\p{sc=Han}\p{scx=Hira}\p{scx=Kana}\p{sc=Hang}\p{sc=Cyrl}\p{sc=Grek}\p{sc=Arab}\p{sc=Hebr}\p{sc=Thai}\p{sc=Deva}\p{sc=Geor}\p{P} ]+$/u;
 
 function selectAlternateNames(town: Town, weight: number): string[] {
+  const isWellKnown =
+    weight >= MIN_NON_LATIN_WEIGHT || town.category === 'capital' || town.listTier === 'major';
   return town.alternateNames.filter(
     (name) =>
       name.length <= MAX_ALTERNATE_LENGTH &&
       ((weight >= MIN_ALTERNATE_WEIGHT && LATIN_NAME.test(name)) ||
-        ((weight >= MIN_NON_LATIN_WEIGHT || town.category === 'capital') &&
-          NON_LATIN_NAME.test(name))),
+        (isWellKnown && NON_LATIN_NAME.test(name))),
   );
 }
 

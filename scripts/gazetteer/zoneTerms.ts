@@ -5,7 +5,7 @@ import { DAY_MS, getCanonicalZone } from '@/lib/timezone';
 
 import { appendToGroup, groupByKeys } from './collections';
 import { createOrderedPostings, type Posting } from './encodeTerms';
-import { applyList, splitNames } from './listFile';
+import { applyEntries, readList, splitNames } from './listFile';
 import { listKeys } from './nameKeys';
 import { REFERENCE_PERIOD, zoneRules } from './referenceZones';
 import { findLargestTown, getTownWeight, sortByWeight, type Town } from './town';
@@ -25,7 +25,7 @@ function createZonePostings(keys: readonly string[], towns: readonly Town[]): Po
 function listNamePostings(towns: readonly Town[]): Posting[] {
   const townsByReference = groupByKeys(towns, (town) => [`${town.name}, ${town.countryCode}`]);
   const townsByLabel = new Map<string, Town[]>();
-  applyList('zoneNames', ({ label, name }) => {
+  applyEntries(readList('zoneNames'), ({ label, name }) => {
     const namesakes = townsByReference.get(name);
     if (!namesakes) {
       throw new RangeError('no row has this name and country code');

@@ -2,7 +2,7 @@ import type { PlaceDetails } from '@/lib/place';
 
 export type GazetteerEntry = PlaceDetails;
 
-/** The places, in ascending order of latitude. */
+/** The places, in ascending order of latitude. A row without a name only marks a zone. */
 export interface RowTable {
   /** One fixed-width record per row, laid out as `ROW_FIELDS`. */
   records: string;

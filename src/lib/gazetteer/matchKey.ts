@@ -7,7 +7,7 @@ import {
   type GazetteerData,
 } from './format';
 import { isLatinKey } from './normalize';
-import { listMatchBonuses, recordScore, type RowScores } from './ranking';
+import { listMatchBonuses, recordScore, type RowScores, type TermQuery } from './ranking';
 import {
   createTermRange,
   findCorrections,
@@ -40,32 +40,35 @@ function selectTermLists(data: GazetteerData, key: string): TermRange[] {
 }
 
 /** Returns the rows that have `key` as a term. */
-export function matchExactKey(data: GazetteerData, key: string): RowScores {
+export function matchExactKey(data: GazetteerData, query: TermQuery): RowScores {
+  const { key } = query;
   const scores: RowScores = new Map();
   for (const terms of selectTermLists(data, key)) {
-    scoreRange(scores, findExactRange(terms, key), listMatchBonuses('exact', key.length));
+    scoreRange(scores, findExactRange(terms, key), listMatchBonuses('exact', query));
   }
   return scores;
 }
 
 /** Returns the rows that have a term that equals or starts with `key`. */
-export function matchKeyPrefix(data: GazetteerData, key: string): RowScores {
-  const scores = matchExactKey(data, key);
+export function matchKeyPrefix(data: GazetteerData, query: TermQuery): RowScores {
+  const { key } = query;
+  const scores = matchExactKey(data, query);
   const termLists = selectTermLists(data, key);
   for (const terms of key.length < MIN_INEXACT_KEY_LENGTH ? termLists.slice(0, 1) : termLists) {
-    scoreRange(scores, findPrefixRange(terms, key), listMatchBonuses('prefix', key.length));
+    scoreRange(scores, findPrefixRange(terms, key), listMatchBonuses('prefix', query));
   }
   return scores;
 }
 
 /** Returns the rows that have a term, or the start of one, that is one edit away from `key`. */
-export function matchMisspeltKey(data: GazetteerData, key: string): RowScores {
+export function matchMisspeltKey(data: GazetteerData, query: TermQuery): RowScores {
+  const { key } = query;
   const scores: RowScores = new Map();
   if (key.length < MIN_INEXACT_KEY_LENGTH) {
     return scores;
   }
-  const typoBonuses = listMatchBonuses('typo', key.length);
-  const typoPrefixBonuses = listMatchBonuses('typoPrefix', key.length);
+  const typoBonuses = listMatchBonuses('typo', query);
+  const typoPrefixBonuses = listMatchBonuses('typoPrefix', query);
   selectTermLists(data, key).forEach((terms, listIndex) => {
     findCorrections(terms, key).forEach((range, correction) => {
       scoreRange(scores, findExactRange(range, correction), typoBonuses);

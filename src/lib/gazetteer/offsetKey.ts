@@ -1,5 +1,18 @@
 const OFFSET_PATTERN = /^(etc\/)?(?:utc|gmt)?([+-])(\d{1,2})(?:[:.h]?(00|30|45)|[.,](5|75))?h?$/;
 
+function normalizeSigns(query: string): string {
+  return query
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u2010-\u2015−]/g, '-')
+    .replace('±', '+');
+}
+
+/** Returns `query` without the offsets that accompany a name: "EST (UTC-5)", "(GMT+1) Paris". */
+export function removeOffsets(query: string): string {
+  return normalizeSigns(query).replace(/\b(?:utc|gmt)\s*[+-]\s*\d[\d:.]*/g, ' ');
+}
+
 /** Returns the search key of a UTC offset. No place name has a key that starts with "#". */
 export function createOffsetKey(offsetMinutes: number): string {
   return `#${offsetMinutes}`;
@@ -7,13 +20,7 @@ export function createOffsetKey(offsetMinutes: number): string {
 
 /** Returns the key of a `query` such as "UTC+2", "GMT -05:00" or "+5.5", and otherwise null. */
 export function parseOffsetKey(query: string): string | null {
-  const compactQuery = query
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\s()]/g, '')
-    .replace(/[\u2010-\u2015−]/g, '-')
-    .replace('±', '+');
-  const match = OFFSET_PATTERN.exec(compactQuery);
+  const match = OFFSET_PATTERN.exec(normalizeSigns(query).replace(/\s|^[^\w+-]+|\W+$/g, ''));
   if (!match) {
     return null;
   }

@@ -1,5 +1,5 @@
 import { getDistanceKm } from './distance';
-import type { GazetteerData } from './format';
+import type { GazetteerData, TermKind } from './format';
 import { matchExactKey, MIN_INEXACT_KEY_LENGTH } from './matchKey';
 import { selectBestRows } from './ranking';
 import { readCoordinates, readCountryCode, readEntry, readRegionIndex } from './rowTable';
@@ -9,6 +9,7 @@ import { createTermRange, findCorrections } from './termList';
 const PENALTIES = { exact: 20, misspelt: 100, nearby: 100, prefix: 150 };
 const MAX_NEARBY_DISTANCE_KM = 150;
 const MAX_NEARBY_PLACE_COUNT = 2;
+const PLACE_NAME_KINDS: TermKind[] = ['name', 'alias', 'leadingWords'];
 
 /** Returns the penalty of a row: Infinity if the qualifier does not describe it. */
 export type QualifierMatcher = (rowIndex: number) => number;
@@ -43,9 +44,10 @@ export function createQualifierMatcher(
 ): QualifierMatcher {
   const { rows } = data;
   const key = words.join('');
-  const nearbyPlaces = selectBestRows(matchExactKey(data, key), MAX_NEARBY_PLACE_COUNT).map(
-    (rowIndex) => readEntry(rows, rowIndex),
-  );
+  const nearbyPlaces = selectBestRows(
+    matchExactKey(data, { key, kinds: PLACE_NAME_KINDS }),
+    MAX_NEARBY_PLACE_COUNT,
+  ).map((rowIndex) => readEntry(rows, rowIndex));
   const corrections =
     allowsTypo && key.length >= MIN_INEXACT_KEY_LENGTH
       ? Array.from(findCorrections(createTermRange(data.primaryTerms), key).keys())

@@ -1,7 +1,9 @@
-/** One way to divide a query into a place name and a qualifier. */
-export interface QueryParse {
-  nameKey: string;
-  /** Empty when the whole query is the name. */
+import { TERM_KINDS } from './format';
+import type { TermQuery } from './ranking';
+
+/** One way to divide a query into the key of a name and a qualifier. */
+export interface QueryParse extends TermQuery {
+  /** Empty when the name is not qualified. */
   qualifierWords: string[];
   /** Subtracted from the score of each row that matches this parse. */
   penalty: number;
@@ -10,37 +12,70 @@ export interface QueryParse {
 /** Words that people add to a name: "Phuket island", "downtown Austin", "London time". */
 const GENERIC_WORDS = new Set(
   (
-    'the of in city town old downtown centre center greater metro area region province state ' +
-    'county prefecture island islands isle isla ilha pulau beach time zone timezone hours'
+    'the of in near city town old downtown centre center greater metro area region province ' +
+    'state county prefecture island islands isle isla ilha pulau beach coast airport ' +
+    'time zone timezone hours'
   ).split(' '),
 );
 
-const GENERIC_WORD_PENALTY = 280;
-const LEADING_QUALIFIER_PENALTY = 150;
+/** A country qualifies a name, never the reverse: "León Nicaragua" does not mean Managua. */
+const QUALIFIABLE_KINDS = TERM_KINDS.filter((kind) => kind !== 'country' && kind !== 'zoneId');
 
-function listSplits(words: string[], penalty: number): QueryParse[] {
-  const parses: QueryParse[] = [{ nameKey: words.join(''), qualifierWords: [], penalty }];
+const MIN_KEY_LENGTH = 2;
+const LEADING_QUALIFIER_PENALTY = 150;
+const OMITTED_WORDS_PENALTY = 150;
+const IGNORED_ENDING_PENALTY = 550;
+const MIN_ZONE_LABEL_KEY_LENGTH = 10;
+const SECOND_TYPO_PENALTY = 150;
+const MIN_SECOND_TYPO_KEY_LENGTH = 6;
+
+/** Returns every split of `words` into a name and an optional qualifier, in either order. */
+export function listQueryParses(words: string[], penalty = 0): QueryParse[] {
+  const parses: QueryParse[] = [
+    { key: words.join(''), kinds: TERM_KINDS, qualifierWords: [], penalty },
+  ];
+  const kinds = QUALIFIABLE_KINDS;
   for (let index = 1; index < words.length; index++) {
     const head = words.slice(0, index);
     const tail = words.slice(index);
     parses.push(
-      { nameKey: head.join(''), qualifierWords: tail, penalty },
+      { key: head.join(''), kinds, qualifierWords: tail, penalty },
       {
-        nameKey: tail.join(''),
+        key: tail.join(''),
+        kinds,
         qualifierWords: head,
         penalty: penalty + LEADING_QUALIFIER_PENALTY,
       },
     );
   }
+  return parses.filter(({ key }) => key.length >= MIN_KEY_LENGTH);
+}
+
+/**
+ * Returns the parses that omit some of `words`: the generic ones, or those after a spelled-out zone
+ * name, as in a calendar's label "Eastern Time (US & Canada)".
+ */
+export function listReducedParses(words: string[]): QueryParse[] {
+  const specificWords = words.filter((word) => !GENERIC_WORDS.has(word));
+  const parses =
+    specificWords.length < words.length
+      ? listQueryParses(specificWords, OMITTED_WORDS_PENALTY)
+      : [];
+  for (let wordCount = 1; wordCount < words.length; wordCount++) {
+    const key = words.slice(0, wordCount).join('');
+    if (key.length >= MIN_ZONE_LABEL_KEY_LENGTH) {
+      parses.push({ key, kinds: ['zone'], qualifierWords: [], penalty: IGNORED_ENDING_PENALTY });
+    }
+  }
   return parses;
 }
 
-/** Returns every split of `words` into a name and a qualifier, with and without generic words. */
-export function listQueryParses(words: string[]): QueryParse[] {
-  const specificWords = words.filter((word) => !GENERIC_WORDS.has(word));
-  const hasGenericWord = specificWords.length > 0 && specificWords.length < words.length;
-  return [
-    ...listSplits(words, 0),
-    ...(hasGenericWord ? listSplits(specificWords, GENERIC_WORD_PENALTY) : []),
-  ];
+/** Doubling the wrong letter ("Cincinatti") is two edits. These parses undo one of them. */
+export function listUndoubledParses(words: string[]): QueryParse[] {
+  const undoubledWords = words.map((word) => word.replace(/([a-z])\1/, '$1'));
+  return undoubledWords.some((word, index) => word !== words[index])
+    ? listQueryParses(undoubledWords, SECOND_TYPO_PENALTY).filter(
+        ({ key }) => key.length >= MIN_SECOND_TYPO_KEY_LENGTH,
+      )
+    : [];
 }

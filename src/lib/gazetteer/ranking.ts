@@ -6,6 +6,12 @@ import { TERM_KINDS, type TermKind } from './format';
 
 export type MatchType = 'exact' | 'prefix' | 'typo' | 'typoPrefix';
 
+/** A search key and the kinds of term that it may match. */
+export interface TermQuery {
+  key: string;
+  kinds: readonly TermKind[];
+}
+
 /** Best score of each matched row, by row index. */
 export type RowScores = Map<number, number>;
 
@@ -26,9 +32,11 @@ const MATCH_BONUSES: Record<TermKind, Partial<Record<MatchType, number>>> = {
 const SHORT_KEY_PENALTIES: Partial<Record<number, number>> = { 2: 140, 3: 130, 4: 70 };
 
 /** Returns the bonus of each element of `TERM_KINDS`: -Infinity for a kind that cannot match. */
-export function listMatchBonuses(matchType: MatchType, keyLength: number): number[] {
-  const penalty = matchType === 'prefix' ? 0 : (SHORT_KEY_PENALTIES[keyLength] ?? 0);
-  return TERM_KINDS.map((kind) => (MATCH_BONUSES[kind][matchType] ?? -Infinity) - penalty);
+export function listMatchBonuses(matchType: MatchType, { key, kinds }: TermQuery): number[] {
+  const penalty = matchType === 'prefix' ? 0 : (SHORT_KEY_PENALTIES[key.length] ?? 0);
+  return TERM_KINDS.map((kind) =>
+    kinds.includes(kind) ? (MATCH_BONUSES[kind][matchType] ?? -Infinity) - penalty : -Infinity,
+  );
 }
 
 export function recordScore(scores: RowScores, rowIndex: number, score: number): void {

@@ -4,7 +4,7 @@ import { DAY_MS, getCanonicalZone, hasEqualOffsets, type ZoneRules } from '@/lib
 import type { GazetteerEntry } from './format';
 import { loadGazetteer } from './lazyModules';
 import { findNearestRow } from './nearestRow';
-import { readEntry, readTimeZone } from './rowTable';
+import { readEntry, readName, readTimeZone } from './rowTable';
 import { lookUpRasterZone, lookUpZone } from './zoneLookup';
 
 const LEAP_YEAR_MS = 366 * DAY_MS;
@@ -35,15 +35,15 @@ export function listTimeZoneCandidates(
     : [resolvedZone, rasterZone];
 }
 
-/** Returns the nearest entry at any distance, from `timeZone` if that zone has one. */
+/** Returns the nearest named row at any distance, from `timeZone` if that zone has one. */
 export function findNearestEntry(coordinates: Coordinates, timeZone?: string): GazetteerEntry {
   const { rows } = loadGazetteer();
   const canonicalZone = timeZone && getCanonicalZone(timeZone);
-  const isInZone =
-    canonicalZone && rows.timeZones.includes(canonicalZone)
-      ? (rowIndex: number): boolean => readTimeZone(rows, rowIndex) === canonicalZone
-      : undefined;
-  const rowIndex = findNearestRow(rows, coordinates, Infinity, isInZone);
+  const requiredZone = rows.timeZones.find((zone) => zone === canonicalZone);
+  const isEligible = (rowIndex: number): boolean =>
+    (!requiredZone || readTimeZone(rows, rowIndex) === requiredZone) &&
+    readName(rows, rowIndex) !== '';
+  const rowIndex = findNearestRow(rows, coordinates, Infinity, isEligible);
   if (rowIndex === null) {
     throw new RangeError(`coordinates ${coordinates.lat}, ${coordinates.lon} are not finite`);
   }

@@ -38,9 +38,13 @@ function readNameEnd(rows: RowTable, rowIndex: number): number {
   return rowIndex < 0 ? 0 : readField(rows.records, rowIndex * ROW_WIDTH, ROW_FIELDS.nameEnd);
 }
 
+export function readName(rows: RowTable, rowIndex: number): string {
+  return rows.names.slice(readNameEnd(rows, rowIndex - 1), readNameEnd(rows, rowIndex));
+}
+
 export function readEntry(rows: RowTable, rowIndex: number): GazetteerEntry {
   return {
-    name: rows.names.slice(readNameEnd(rows, rowIndex - 1), readNameEnd(rows, rowIndex)),
+    name: readName(rows, rowIndex),
     region: rows.regions[readRegionIndex(rows, rowIndex)].slice(COUNTRY_CODE_LENGTH) || null,
     countryCode: readCountryCode(rows, rowIndex),
     ...readCoordinates(rows, rowIndex),

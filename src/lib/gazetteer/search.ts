@@ -7,28 +7,39 @@ import {
   MIN_INEXACT_KEY_LENGTH,
 } from './matchKey';
 import { splitWords } from './normalize';
-import { parseOffsetKey } from './offsetKey';
+import { parseOffsetKey, removeOffsets } from './offsetKey';
 import { createQualifierMatcher } from './qualifier';
-import { listQueryParses, type QueryParse } from './queryParses';
+import {
+  listQueryParses,
+  listReducedParses,
+  listUndoubledParses,
+  type QueryParse,
+} from './queryParses';
 import { getBestScore, recordScore, selectBestRows, type RowScores } from './ranking';
 import { readEntry } from './rowTable';
 
-const MAX_RESULT_COUNT = 20;
-const MIN_KEY_LENGTH = 2;
+export const MAX_RESULT_COUNT = 20;
 const MAX_WORD_COUNT = 12;
 const MAX_QUERY_LENGTH = 300;
 
-/** No typo is assumed once a row scores this much, as a town of 10,000 does by its exact name. */
+/** The score of the exact name of a town of about 6,000 people. */
 const CONFIDENT_SCORE = 640;
 
+/** An incomplete name before a qualifier is more often a typo: "Chang Mai". */
+const QUALIFIED_PREFIX_PENALTY = 100;
+
 function matchName(data: GazetteerData, parse: QueryParse, allowsTypo: boolean): RowScores {
-  const { nameKey, qualifierWords } = parse;
-  const scores =
-    qualifierWords.length > 0 && nameKey.length < MIN_INEXACT_KEY_LENGTH
-      ? matchExactKey(data, nameKey)
-      : matchKeyPrefix(data, nameKey);
+  const isQualified = parse.qualifierWords.length > 0;
+  const scores = isQualified ? matchExactKey(data, parse) : matchKeyPrefix(data, parse);
+  if (isQualified && parse.key.length >= MIN_INEXACT_KEY_LENGTH) {
+    matchKeyPrefix(data, parse).forEach((score, rowIndex) =>
+      recordScore(scores, rowIndex, score - QUALIFIED_PREFIX_PENALTY),
+    );
+  }
   if (allowsTypo) {
-    matchMisspeltKey(data, nameKey).forEach((score, index) => recordScore(scores, index, score));
+    matchMisspeltKey(data, parse).forEach((score, rowIndex) =>
+      recordScore(scores, rowIndex, score),
+    );
   }
   return scores;
 }
@@ -48,26 +59,35 @@ function scoreParses(data: GazetteerData, parses: QueryParse[], allowsTypo: bool
   return scores;
 }
 
+/** Unless `scores` has a confident match, adds the fallback's rows that outrank all of it. */
+function mergeFallback(scores: RowScores, scoreFallback: () => RowScores): void {
+  const bestScore = getBestScore(scores);
+  if (bestScore >= CONFIDENT_SCORE) {
+    return;
+  }
+  scoreFallback().forEach((score, rowIndex) => {
+    if (score > bestScore) {
+      recordScore(scores, rowIndex, score);
+    }
+  });
+}
+
 function scoreQuery(data: GazetteerData, query: string): RowScores {
   const offsetKey = parseOffsetKey(query);
   if (offsetKey !== null) {
-    return matchExactKey(data, offsetKey);
+    return matchExactKey(data, { key: offsetKey, kinds: ['zone'] });
   }
-  const words = splitWords(query);
-  if (words.length > MAX_WORD_COUNT || words.join('').length < MIN_KEY_LENGTH) {
+  const words = splitWords(removeOffsets(query));
+  if (words.length > MAX_WORD_COUNT) {
     return new Map();
   }
   const parses = listQueryParses(words);
+  const reducedParses = listReducedParses(words);
   const scores = scoreParses(data, parses, false);
-  const bestScore = getBestScore(scores);
-  if (bestScore < CONFIDENT_SCORE) {
-    // A correction is listed only if it outranks every match of the query as typed.
-    scoreParses(data, parses, true).forEach((score, rowIndex) => {
-      if (score > bestScore) {
-        recordScore(scores, rowIndex, score);
-      }
-    });
-  }
+  mergeFallback(scores, () => scoreParses(data, reducedParses, false));
+  mergeFallback(scores, () =>
+    scoreParses(data, [...parses, ...reducedParses, ...listUndoubledParses(words)], true),
+  );
   return scores;
 }
 

@@ -6,7 +6,7 @@ import { loadTzLookup } from './lazyModules';
 import { findNearestRow } from './nearestRow';
 import { readTimeZone } from './rowTable';
 
-const MAX_ROW_DISTANCE_KM = 20;
+export const MAX_ROW_DISTANCE_KM = 20;
 
 /** Returns the canonical id of `timeZone`, with all of mainland China on its official time. */
 export function getOfficialZone(timeZone: string): string {
