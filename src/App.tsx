@@ -26,14 +26,13 @@ export function App({ services }: { services: Services }): ReactElement {
     });
   }, [actions, lifecycle]);
 
+  useEffect(() => lifecycle.setRootBackground(colors.background), [colors, lifecycle]);
+
   return (
     <AppContext value={context}>
       <ColorsContext value={colors}>
         <ReducedMotionContext value={isMotionReduced}>
-          <SafeAreaProvider
-            initialMetrics={initialWindowMetrics}
-            style={{ backgroundColor: colors.background }}
-          >
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <StatusBar style="auto" />
             <ErrorBoundary>
               <RootNavigator />

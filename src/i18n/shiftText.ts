@@ -18,7 +18,7 @@ import { parseIsoTime, type ZoneRules } from '@/lib/timezone';
 import { formatWeekday } from './dates';
 import type { Formatter } from './formatter';
 import { formatDuration, formatSignedInteger } from './quantities';
-import { t } from './translate';
+import { joinText, t } from './translate';
 
 /** What the wording of a shift depends on. `schedule` can be a draft. */
 export interface TextContext {
@@ -46,9 +46,14 @@ export function formatEndDay(shift: Shift, { schedule }: TextContext): string | 
 }
 
 /** "Sunday night", or null for a start from 05:00 on. */
-export function formatNight(shift: Shift): string | null {
+function formatNight(shift: Shift): string | null {
   if (!isNightStart(shift)) return null;
   return t('shift.night', { weekday: formatWeekday(shift.start.epochDay - 1, 'long') });
+}
+
+/** The night that `shift` starts in and the day that it ends on. Empty for a daytime shift. */
+export function formatNightNotes(shift: Shift, context: TextContext): string {
+  return joinText([formatNight(shift), formatEndDay(shift, context)]);
 }
 
 /** "13:00", or "01:00 (Sunday night)" for a night start. */
@@ -106,8 +111,10 @@ export function explainShiftChange(shift: Shift, context: TextContext): string |
   if (shift.dstNote === null) {
     const deltaMinutes = getLengthDeltaMinutes(schedule, shift);
     if (deltaMinutes === 0) return null;
-    const duration = formatDuration(deltaMinutes);
-    return t(deltaMinutes > 0 ? 'shift.longer' : 'shift.shorter', { duration });
+    return t(deltaMinutes > 0 ? 'shift.longer' : 'shift.shorter', {
+      weekday: formatWeekday(shift.baseDay, 'long'),
+      duration: formatDuration(deltaMinutes),
+    });
   }
   const concernsEnd = shift.dstNote === 'endInGap' || shift.dstNote === 'endInFold';
   const actualTime = getBaseSpan(shift, context)[concernsEnd ? 'end' : 'start'];

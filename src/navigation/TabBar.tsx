@@ -3,7 +3,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
 import Sun from 'lucide-react-native/icons/sun';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Icon, Text, Touchable } from '@/components/ui';
 import { useAppState } from '@/hooks';
@@ -16,6 +16,9 @@ const TABS = [
   { routeName: 'Week', titleKey: 'week.title', icon: CalendarDays },
   { routeName: 'Hours', titleKey: 'hours.title', icon: Clock },
 ] as const;
+
+/** React Native maps "tab" to no VoiceOver trait, so iOS would not announce a control. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
@@ -30,7 +33,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         return (
           <Touchable
             key={routeName}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             aria-label={t(isUnsaved ? 'hours.unsavedTab' : titleKey)}
             onPress={() => navigation.navigate(routeName)}

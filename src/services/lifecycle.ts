@@ -1,4 +1,5 @@
 import * as SplashScreen from 'expo-splash-screen';
+import * as SystemUI from 'expo-system-ui';
 import { AppState, type AppStateStatus } from 'react-native';
 
 import type { AppLifecycle } from './types';
@@ -25,5 +26,6 @@ export function createLifecycle(): AppLifecycle {
       return () => subscription.remove();
     },
     hideSplashScreen: () => SplashScreen.hide(),
+    setRootBackground: (color) => void SystemUI.setBackgroundColorAsync(color),
   };
 }

@@ -12,6 +12,8 @@ export interface AppLifecycle {
   /** Calls `listener` each time the app enters or leaves the foreground. */
   subscribe(listener: (isForeground: boolean) => void): Unsubscribe;
   hideSplashScreen(): void;
+  /** Colours the native view behind the app, which shows during a screen transition. */
+  setRootBackground(color: string): void;
 }
 
 /** A write or removal may fail silently, so callers verify it with `get`. */

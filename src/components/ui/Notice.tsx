@@ -8,7 +8,6 @@ import { useAnnouncement } from '@/hooks';
 import { joinText, t } from '@/i18n';
 import { radius, space, TONES, useColors, type Tone } from '@/theme';
 
-import { Caption } from './Caption';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
@@ -17,6 +16,7 @@ import { Touchable } from './Touchable';
 
 interface Props {
   icon: LucideIcon;
+  /** A full sentence runs into `detail`. A heading, with no full stop, has its own line. */
   title: string;
   detail?: string;
   tone?: Tone;
@@ -33,6 +33,7 @@ export function Notice(props: Props): ReactElement {
   const { background, foreground } = TONES[tone];
   const backgroundColor = useColors()[background];
   const Container = onPress ? Touchable : View;
+  const detailSeparator = title.endsWith('.') ? ' ' : '\n';
   useAnnouncement(isAlert ? joinText([title, detail], ' ') : null);
 
   return (
@@ -40,10 +41,12 @@ export function Notice(props: Props): ReactElement {
       <Row gap="x3">
         <Icon glyph={icon} color={foreground} />
         <Column fill accessible={!onPress} role={isAlert ? 'alert' : undefined}>
-          <Text variant="captionStrong" color={foreground}>
-            {title}
+          <Text variant="caption" color={foreground}>
+            <Text variant="captionStrong" color={foreground}>
+              {title}
+            </Text>
+            {detail ? detailSeparator + detail : null}
           </Text>
-          <Caption color={foreground}>{detail}</Caption>
         </Column>
         {onPress && <Icon glyph={ChevronRight} color={foreground} />}
         {onDismiss && (

@@ -11,11 +11,20 @@ export interface PageProps {
   pinned?: ReactNode;
   children: ReactNode;
   footer?: ReactNode;
+  /** Draws the footer as a bar, like the header. */
+  hasFooterBar?: boolean;
   scrollRef?: Ref<ScrollView>;
 }
 
 /** Scrolling content between a fixed header and footer, clear of the system bars. */
-export function Page({ header, pinned, children, footer, scrollRef }: PageProps): ReactElement {
+export function Page({
+  header,
+  pinned,
+  children,
+  footer,
+  hasFooterBar,
+  scrollRef,
+}: PageProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
@@ -27,12 +36,17 @@ export function Page({ header, pinned, children, footer, scrollRef }: PageProps)
       {Boolean(pinned) && <View style={styles.pinned}>{pinned}</View>}
       <ScrollView
         ref={scrollRef}
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, !footer && bottomPadding]}
       >
         {children}
       </ScrollView>
-      {Boolean(footer) && <View style={[styles.footer, bottomPadding]}>{footer}</View>}
+      {Boolean(footer) && (
+        <View style={[styles.footer, bottomPadding, hasFooterBar && styles.footerBar]}>
+          {footer}
+        </View>
+      )}
     </View>
   );
 }
@@ -42,4 +56,5 @@ const useStyles = createStylesHook((colors) => ({
   pinned: { gap: space.x2, paddingHorizontal: space.x4, paddingTop: space.x3 },
   content: { flexGrow: 1, gap: space.x3, paddingHorizontal: space.x4, paddingVertical: space.x3 },
   footer: { gap: space.x2, paddingHorizontal: space.x4, paddingTop: space.x2 },
+  footerBar: { borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
 }));

@@ -21,7 +21,9 @@ interface Props {
 export function SectionHeader({ title, children, isOutsideCard }: Props): ReactElement {
   return (
     <Row spread wrap style={[styles.header, isOutsideCard && styles.outsideCard]}>
-      <Overline role="heading">{title}</Overline>
+      <Overline role="heading" style={styles.title}>
+        {title}
+      </Overline>
       {children}
     </Row>
   );
@@ -30,5 +32,6 @@ export function SectionHeader({ title, children, isOutsideCard }: Props): ReactE
 const styles = StyleSheet.create({
   overline: { textTransform: 'uppercase', letterSpacing: 0.4 },
   header: { rowGap: space.x1 },
+  title: { flexGrow: 1, flexBasis: '35%' },
   outsideCard: { marginTop: space.x1, marginBottom: -space.x1, paddingHorizontal: space.x1 },
 });

@@ -46,8 +46,8 @@ export const app = {
     sharingGeocoder:
       'When you tap “Use my location”, your phone sends your position, rounded to about 1 km, to its maps provider (usually Apple or Google) to name the place.',
     networkSharing:
-      'When you tap “Use approximate location”, a lookup service sees your IP address. Nothing else is sent.',
-    timeZoneSharing: 'Nothing else is sent.',
+      'When you tap “Use approximate location”, a lookup service sees your IP address. Your searches and your hours are never sent.',
+    timeZoneSharing: 'Farshift sends nothing else.',
     zoneRules: 'Time zone rules',
     bundledRules: 'Built in, edition %{edition}',
     deviceRules: 'From this phone, which is as current as the built-in edition %{edition}',

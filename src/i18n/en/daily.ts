@@ -38,6 +38,8 @@ export const daily = {
     noStart: 'No shift starts',
     skipped: 'Skipped',
     startMoves: 'Starts %{change}',
+    longer: '%{duration} longer',
+    shorter: '%{duration} shorter',
     clockChange: 'Clock change',
     openDay: 'Opens this day',
   },

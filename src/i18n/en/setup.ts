@@ -2,7 +2,7 @@
 export const setup = {
   welcome: {
     headline: 'Your work hours,\nwherever you are.',
-    subline: 'See when you work and when you’re free, in local time.',
+    subline: 'See when you work and when you’re free, in\u00a0local\u00a0time.',
     basePlace: '1. Work base',
     basePlaceHint: 'Where your hours are set',
     currentPlace: '2. Where you are now',
@@ -83,7 +83,7 @@ export const setup = {
     minute: 'Minute',
     period: 'AM or PM',
     done: 'Done',
-    containShift: 'Fit my shift: %{range}',
+    containShift: 'Use %{range}',
     restoreDefault: 'Back to %{range}',
     restoreDefaultReason: 'Your shift fits an ordinary day here.',
   },

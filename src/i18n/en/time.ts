@@ -29,8 +29,8 @@ export const time = {
     startsAt: 'Starts %{weekday} %{time}',
     startsTonight: 'Work starts tonight at %{time}',
     runsUntil: '%{weekday}’s shift runs until %{time}',
-    longer: 'The clock change makes this shift %{duration} longer.',
-    shorter: 'The clock change makes this shift %{duration} shorter.',
+    longer: 'The clock change makes %{weekday}’s shift %{duration} longer.',
+    shorter: 'The clock change makes %{weekday}’s shift %{duration} shorter.',
   },
   dstNote: {
     shiftInGap: '%{time} doesn’t exist in %{place} that night, so this shift is skipped.',

@@ -19,12 +19,18 @@ import { findActiveShift, isWorkday, listCandidateShifts, type Shift } from './s
 
 const NIGHT_END_MINUTE = 5 * HOUR_MINUTES;
 
-/** `carriedFree` is a free window of the previous date's awake range. */
-export type SegmentKind = 'work' | 'free' | 'carriedFree' | 'asleep';
-
-/** A part of the calendar day. Awake remainders under 15 minutes belong to no segment. */
+/**
+ * A part of the calendar day. `carriedFree` is a free window of the previous date's awake range.
+ * Awake remainders under 15 minutes belong to no segment.
+ */
 export type DaySegment = TimeSpan &
-  ({ kind: 'work'; shift: Shift } | { kind: Exclude<SegmentKind, 'work'> });
+  (
+    | { kind: 'work'; shift: Shift }
+    | { kind: 'free'; freeSpan: TimeSpan }
+    | { kind: 'carriedFree' | 'asleep' }
+  );
+
+export type SegmentKind = DaySegment['kind'];
 
 export interface DayModel {
   localDay: EpochDay;
@@ -86,7 +92,9 @@ export function buildDayModel(
   const previousFreeSpans = listFreeSpans(schedule, localDay - 1, zoneRules);
   const segments: DaySegment[] = [
     ...workSegments,
-    ...clipIntervals(freeSpans, { kind: 'free' as const }),
+    ...freeSpans.flatMap((freeSpan) =>
+      clipIntervals([freeSpan], { kind: 'free' as const, freeSpan }),
+    ),
     ...clipIntervals(previousFreeSpans, { kind: 'carriedFree' as const }),
     ...clipIntervals(sleepIntervals, { kind: 'asleep' as const }),
   ];

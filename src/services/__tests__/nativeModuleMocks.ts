@@ -35,6 +35,7 @@ const defaultImplementations = {
     deleteValueWithKeyAsync: async (key) => void secureStoreItems.delete(key),
   },
   ExpoSplashScreen: { preventAutoHideAsync: async () => true, hide: () => {} },
+  ExpoSystemUI: { setBackgroundColorAsync: async () => {} },
   RNCAsyncStorage: {
     multiGet: (keys, callback) =>
       callback(

@@ -5,7 +5,7 @@ import { DateBadge } from '@/components/DateBadge';
 import { DayBar } from '@/components/DayBar';
 import { Caption, Card, Row, Text } from '@/components/ui';
 import { useAppState } from '@/hooks';
-import { describeSegments, formatEndDay, formatNight, formatWeekday, joinText, t } from '@/i18n';
+import { describeSegments, formatNightNotes, formatWeekday, joinText, t } from '@/i18n';
 import { buildDayModel } from '@/lib/schedule';
 import { selectCommittedSteps } from '@/store';
 import { space } from '@/theme';
@@ -36,9 +36,7 @@ function ShiftPreview({ shift, context }: HoursPreview): ReactElement {
         background="shiftTint"
         label={describeSegments(day, formatter)}
       />
-      <Caption color="shiftFill">
-        {joinText([formatNight(shift), formatEndDay(shift, context)])}
-      </Caption>
+      <Caption color="shiftFill">{formatNightNotes(shift, context)}</Caption>
     </>
   );
 }

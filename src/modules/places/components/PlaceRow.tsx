@@ -48,8 +48,8 @@ export function PlaceRow({
           </Text>
         </Row>
       </Row>
-      <Row style={styles.details}>
-        <Text variant="caption" color="textSecondary">
+      <Row wrap style={styles.details}>
+        <Text variant="caption" color="textSecondary" style={styles.region}>
           {detail}
         </Text>
         <Text variant="axis" color="textSecondary" style={styles.trailing}>
@@ -63,5 +63,6 @@ export function PlaceRow({
 const styles = StyleSheet.create({
   row: { paddingVertical: space.x3 },
   details: { alignItems: 'baseline' },
+  region: { flexGrow: 1, flexBasis: '50%' },
   trailing: { flexShrink: 0, marginLeft: 'auto', justifyContent: 'flex-end' },
 });

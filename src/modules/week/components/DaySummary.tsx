@@ -6,7 +6,7 @@ import { FreeWindowList } from '@/components/FreeWindowList';
 import { SegmentMarker } from '@/components/SegmentMarker';
 import { Caption, Column, List, Row, SectionHeader, Text } from '@/components/ui';
 import { useTextContext } from '@/hooks';
-import { formatAtBase, formatEndDay, formatNight, joinText, t } from '@/i18n';
+import { formatAtBase, formatNightNotes, joinText, t } from '@/i18n';
 import type { DayModel } from '@/lib/schedule';
 import { space } from '@/theme';
 
@@ -29,11 +29,7 @@ export function DaySummary({ day }: { day: DayModel }): ReactElement {
               <Text variant="bodyStrong">{formatter.formatSpan(shift)}</Text>
             </Row>
             <Caption>
-              {joinText([
-                formatNight(shift),
-                formatEndDay(shift, context),
-                formatAtBase(shift, context),
-              ])}
+              {joinText([formatNightNotes(shift, context), formatAtBase(shift, context)])}
             </Caption>
           </Column>
         ))}

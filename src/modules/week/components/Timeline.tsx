@@ -114,7 +114,7 @@ export function Timeline({ day, nowMs }: { day: DayModel; nowMs: number }): Reac
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.x4, paddingBottom: space.x5 },
+  card: { gap: space.x5, paddingBottom: space.x5 },
   baseTitle: { textAlign: 'right' },
   tick: { position: 'absolute', left: 0, right: 0, height: TICK_HEIGHT },
   baseTick: { width: BASE_AXIS_WIDTH - space.x1, textAlign: 'right' },

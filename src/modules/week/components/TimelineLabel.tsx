@@ -12,7 +12,7 @@ import {
   type TextContext,
 } from '@/i18n';
 import { getIntervalMinutes, type DaySegment } from '@/lib/schedule';
-import { space, typography, type ColorName } from '@/theme';
+import { selectStyles, space, typography, type ColorName } from '@/theme';
 
 function describeSegment(
   segment: DaySegment,
@@ -27,12 +27,16 @@ function describeSegment(
         detail: segment.start.minuteOfDay === 0 ? endText : formatter.formatSpan(segment),
       };
     case 'free':
+      return {
+        range: formatter.formatSpanFromDay(segment.freeSpan, segment.start.epochDay),
+        detail: formatDuration(getIntervalMinutes(segment.freeSpan)),
+      };
     case 'carriedFree':
       return {
         range: formatter.formatSpan(segment),
         detail: joinText([
           formatDuration(getIntervalMinutes(segment)),
-          segment.kind === 'carriedFree' && formatWindowOrigin(segment),
+          formatWindowOrigin(segment),
         ]),
       };
     case 'work': {
@@ -79,25 +83,26 @@ export function TimelineLabel({
   const { range, detail } = describeSegment(segment, context);
 
   return (
-    <View style={[styles.block, !layout.hasDetail && styles.centered, { top, height }]}>
-      <View
-        key={overflowCount}
-        style={layout.hasDetail && styles.detailed}
-        onLayout={({ nativeEvent }) => {
-          if (nativeEvent.layout.height > height) setOverflowCount(overflowCount + 1);
-        }}
-      >
-        <Text variant={layout.hasDetail ? 'bodyStrong' : 'cell'} color={color}>
-          {joinText([t(`segment.${segment.kind}`), layout.hasRange && range], ' ')}
-        </Text>
-        <Caption color={color}>{layout.hasDetail && detail}</Caption>
-      </View>
+    <View
+      // A new key makes onLayout report each layout, even one of an equal size.
+      key={overflowCount}
+      style={[
+        selectStyles(styles, 'label', { detailed: layout.hasDetail }),
+        { top, minHeight: height },
+      ]}
+      onLayout={({ nativeEvent }) => {
+        if (nativeEvent.layout.height > Math.ceil(height) + 1) setOverflowCount(overflowCount + 1);
+      }}
+    >
+      <Text variant={layout.hasDetail ? 'bodyStrong' : 'cell'} color={color}>
+        {joinText([t(`segment.${segment.kind}`), layout.hasRange && range], ' ')}
+      </Text>
+      <Caption color={color}>{layout.hasDetail && detail}</Caption>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  block: { position: 'absolute', left: space.x3, right: space.x1, overflow: 'hidden' },
-  centered: { justifyContent: 'center' },
-  detailed: { paddingTop: space.x2, paddingBottom: space.x1 },
+  label: { position: 'absolute', left: space.x3, right: space.x1, justifyContent: 'center' },
+  detailed: { justifyContent: 'flex-start', paddingTop: space.x2, paddingBottom: space.x1 },
 });

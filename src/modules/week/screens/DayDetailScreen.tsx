@@ -45,6 +45,7 @@ export function DayDetailScreen({ navigation, route }: RootScreenProps<'DayDetai
           onBack={navigation.goBack}
         />
       }
+      hasFooterBar
       footer={
         <Row>
           {renderStepButton(-1)}

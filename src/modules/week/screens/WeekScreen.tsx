@@ -13,7 +13,8 @@ import { buildWeekModel, getWeekStart, MAX_WEEK_INDEX } from '@/lib/schedule';
 import type { EpochDay } from '@/lib/timezone';
 import { space } from '@/theme';
 
-import { BASE_COLUMN_WIDTH, WeekRow } from '../components/WeekRow';
+import { BASE_COLUMN_WIDTH } from '../components/BaseColumn';
+import { WeekRow } from '../components/WeekRow';
 
 const LEGEND_KINDS = ['work', 'free', 'asleep'] as const;
 
