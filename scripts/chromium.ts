@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process';
 
-import type { LaunchOptions } from '@playwright/test';
+import type { BrowserContextOptions, LaunchOptions } from '@playwright/test';
 
 /** Launch options for the Chromium at `CHROMIUM_PATH`, or else the one on `PATH`. */
 export function getChromiumLaunchOptions(): LaunchOptions {
@@ -9,3 +9,9 @@ export function getChromiumLaunchOptions(): LaunchOptions {
       process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim(),
   };
 }
+
+export const PHONE_CONTEXT_OPTIONS = {
+  viewport: { width: 390, height: 844 },
+  locale: 'en-GB',
+  timezoneId: 'UTC',
+} satisfies BrowserContextOptions;
