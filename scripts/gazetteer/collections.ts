@@ -18,3 +18,13 @@ export function groupByKeys<Value>(
   }
   return groups;
 }
+
+/** Returns the first of the `values` with each identity, in their order. */
+export function removeDuplicates<Value>(
+  values: readonly Value[],
+  getIdentity: (value: Value) => unknown,
+): Value[] {
+  const groups = new Map<unknown, Value[]>();
+  values.forEach((value) => appendToGroup(groups, getIdentity(value), value));
+  return [...groups.values()].map(([value]) => value);
+}

@@ -5,13 +5,15 @@ import type { GazetteerData, ZoneCity } from '@/lib/gazetteer/format';
 
 import { listAnchors } from './anchors';
 import { addBorderTowns } from './borderTowns';
-import { groupByKeys } from './collections';
+import { removeDuplicates } from './collections';
 import { COUNTRY_CODES, getCountryDisplayName } from './countries';
-import { applyCurrentNames, createNameId } from './currentNames';
-import { encodeQualifiers, listCountryPostings, listDivisionPostings } from './divisionTerms';
+import { applyCurrentNames } from './currentNames';
+import { listCountryPostings, listDivisionPostings } from './divisionTerms';
+import { encodeQualifiers } from './encodeQualifiers';
 import { encodeRows, type EncodedRows } from './encodeRows';
 import { encodeTerms } from './encodeTerms';
 import { applyPlaceLists } from './listedPlaces';
+import { listKeys } from './nameKeys';
 import { isNearBoundary } from './referenceZones';
 import { applyRegionList } from './regions';
 import { readSourceTowns } from './sourceTowns';
@@ -34,16 +36,15 @@ function writeDataFile(fileName: string, data: object): void {
   console.log(`${fileName}: ${byteCount} bytes`);
 }
 
-/** Of towns that would look the same in a list of results, returns only the best known. */
-function removeDuplicates(towns: readonly Town[]): Town[] {
-  const groups = groupByKeys(sortByWeight(towns), (town) => [
-    `${createNameId(town.countryCode, town.name)} ${town.region}`,
-  ]);
-  return [...groups.values()].map(([town]) => town);
+/** Omits anchors, and all but the best known of towns that would look the same as results. */
+function selectSearchableTowns(towns: readonly Town[]): Town[] {
+  return removeDuplicates(sortByWeight(towns.filter((town) => town.name !== '')), (town) =>
+    [town.countryCode, town.region, listKeys([town.name]).sort()[0]].join('|'),
+  );
 }
 
 function buildGazetteer(encoded: EncodedRows, zoneCities: Map<string, Town>): GazetteerData {
-  const searchableTowns = removeDuplicates(encoded.towns.filter((town) => town.name !== ''));
+  const searchableTowns = selectSearchableTowns(encoded.towns);
   const postings = [
     ...searchableTowns.flatMap(listTownPostings),
     ...listDivisionPostings(searchableTowns, 'region'),

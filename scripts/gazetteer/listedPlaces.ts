@@ -25,10 +25,18 @@ const PLACE_LISTS: Record<string, ListTraits> = {
 const MAX_NAMESAKE_DISTANCE_KM = 15;
 const MAX_NEIGHBOR_DISTANCE_KM = 250;
 
+/** Returns the divisions of `town`, unless the label of `entry` gives a region: "CR/Puntarenas". */
+function getDivisions(entry: ListEntry, town: Town): Pick<Town, 'region' | 'subregion'> {
+  const [, listedRegion] = entry.label.split('/');
+  return listedRegion === undefined
+    ? { region: town.region, subregion: town.subregion }
+    : { region: listedRegion || null, subregion: null };
+}
+
 /** Returns a new town for an entry that GeoNames lacks, after it verifies the coordinates. */
 function createListedTown(entry: ListEntry & ListTraits, source: EncodedRows): Town {
   const { name, point } = entry;
-  const [countryCode, listedRegion] = entry.label.split('/');
+  const [countryCode] = entry.label.split('/');
   if (!point) {
     throw new RangeError('no source town has this name, so the entry needs coordinates');
   }
@@ -42,11 +50,9 @@ function createListedTown(entry: ListEntry & ListTraits, source: EncodedRows): T
   if (!timeZone || neighborIndex === null) {
     throw new RangeError(`${point.lat}, ${point.lon} is not in ${countryCode} or near its towns`);
   }
-  const { region, subregion } = source.towns[neighborIndex];
   return createTown({
     name,
-    region: (listedRegion ?? region) || null,
-    subregion: listedRegion === undefined ? subregion : null,
+    ...getDivisions(entry, source.towns[neighborIndex]),
     countryCode,
     ...point,
     timeZone,
@@ -107,6 +113,7 @@ export function applyPlaceLists(towns: readonly Town[]): Town[] {
         ...town,
         name,
         aliases,
+        ...getDivisions(entry, town),
         spellings: listOwnNames(town),
         category: isCapital ? 'capital' : listedCategory,
         listTier,

@@ -26,7 +26,8 @@ const SUFFIX_WORDS = new Set(
   ),
 );
 
-const MIN_PARTIAL_KEY_LENGTH = 4;
+const MIN_LEADING_KEY_LENGTH = 5;
+const MIN_TRAILING_KEY_LENGTH = 4;
 
 function expandWords(words: readonly string[]): string[] {
   return words.reduce(
@@ -48,7 +49,7 @@ export function listLeadingKeys(name: string): string[] {
   const words = splitWords(name.replace(/[(/,].*/, ''));
   const suffixIndex = words.findIndex((word, index) => index > 0 && SUFFIX_WORDS.has(word));
   return expandWords(suffixIndex < 0 ? words : words.slice(0, suffixIndex)).filter(
-    (key) => key.length >= MIN_PARTIAL_KEY_LENGTH,
+    (key) => key.length >= MIN_LEADING_KEY_LENGTH,
   );
 }
 
@@ -59,5 +60,5 @@ export function listTrailingKeys(name: string): string[] {
     .map((word, index) =>
       index === 0 || SUFFIX_WORDS.has(word) ? '' : words.slice(index).join(''),
     )
-    .filter((key) => key.length >= MIN_PARTIAL_KEY_LENGTH);
+    .filter((key) => key.length >= MIN_TRAILING_KEY_LENGTH);
 }

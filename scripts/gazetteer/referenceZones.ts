@@ -43,16 +43,20 @@ export function isCountryZone(countryCode: string, timeZone: string): boolean {
   return moment.tz.zonesForCountry(countryCode === 'XK' ? 'RS' : countryCode).includes(timeZone);
 }
 
-/** Returns the boundary zone at `point` if it is unique and the country's, else `fallbackZone`. */
+/**
+ * Returns the boundary zone of `town`. Returns GeoNames' `sourceZone` instead if there are several,
+ * if the country does not use it, or if `sourceZone` is named after the town (divided Nicosia).
+ */
 export function getReferenceZone(
-  point: Coordinates,
-  countryCode: string,
-  fallbackZone: string,
+  town: Coordinates & { name: string; countryCode: string },
+  sourceZone: string,
 ): string {
-  const zones = listBoundaryZones(point);
-  return zones.length === 1 && isCountryZone(countryCode, zones[0])
-    ? zones[0]
-    : getOfficialZone(fallbackZone);
+  const zones = listBoundaryZones(town);
+  const keepsSourceZone =
+    zones.length !== 1 ||
+    !isCountryZone(town.countryCode, zones[0]) ||
+    (sourceZone.endsWith(`/${town.name}`) && isEquivalentZone(sourceZone, zones[0]));
+  return keepsSourceZone ? getOfficialZone(sourceZone) : zones[0];
 }
 
 /** Returns those of `points` that have exactly one boundary zone, with that zone. */

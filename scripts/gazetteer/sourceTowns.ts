@@ -51,7 +51,7 @@ function parseTown(line: string): SourceTown {
     subregion: null,
     countryCode,
     ...point,
-    timeZone: getReferenceZone({ lat: Number(lat), lon: Number(lon) }, countryCode, timeZone),
+    timeZone: getReferenceZone({ name, countryCode, lat: Number(lat), lon: Number(lon) }, timeZone),
     spellings: [name, asciiName],
     aliases: [],
     alternateNames: alternateNames.split(',').filter(Boolean),

@@ -1,6 +1,6 @@
 import type { GazetteerEntry } from '@/lib/gazetteer/format';
 
-export type ListTier = 'major' | 'minor';
+type ListTier = 'major' | 'minor';
 
 /** A place during generation: a GeoNames town, or an addition from a maintained list. */
 export interface Town extends GazetteerEntry {

@@ -7,8 +7,8 @@ import { groupByKeys } from './collections';
 import { listKeys } from './nameKeys';
 import { findLargestTown, listOwnNames, type Town } from './town';
 
-/** Tolerance between a town and the coordinates that tzdata gives for the zone's location. */
-const MAX_EPONYM_DISTANCE_KM = 50;
+/** Wide, because moment-timezone's southern and western coordinates are up to 2 degrees off. */
+const MAX_EPONYM_DISTANCE_KM = 320;
 
 const zoneLocations: Record<string, { lat: number; long: number }> = zoneMetadata.zones;
 

@@ -59,7 +59,10 @@ function listOffsets(timeZone: string): number[] {
   return [...offsets];
 }
 
-/** An offset leads to cities that keep it all year, else to those whose standard offset it is. */
+/**
+ * An offset leads to cities that keep it all year. Where there is at most one (UTC-8 has only
+ * Adamstown), those that keep it as their standard time follow.
+ */
 function listOffsetPostings(zoneCities: ReadonlyMap<string, Town>): Posting[] {
   const citiesByKey = groupByKeys(sortByWeight(zoneCities.values()), (town) => [
     createOffsetKey(Math.min(...listOffsets(town.timeZone))),
@@ -67,7 +70,11 @@ function listOffsetPostings(zoneCities: ReadonlyMap<string, Town>): Posting[] {
   return [...citiesByKey].flatMap(([key, cities]) => {
     const fixedCities = cities.filter((town) => listOffsets(town.timeZone).length === 1);
     const utcCities = cities.filter((town) => town.timeZone === UTC_CITY_ZONE);
-    const results = new Set([...utcCities, ...(fixedCities.length > 0 ? fixedCities : cities)]);
+    const results = new Set([
+      ...utcCities,
+      ...fixedCities,
+      ...(fixedCities.length > 1 ? [] : cities),
+    ]);
     return createZonePostings([key], [...results].slice(0, MAX_OFFSET_TOWN_COUNT));
   });
 }

@@ -20,6 +20,10 @@ export interface GazetteerData {
   alternateTerms: string;
   /** Separate from the other lists so that those are stored with one byte per character. */
   nonLatinTerms: string;
+  /** The best postings of each prefix that has too many in `primaryTerms` to scan. */
+  commonPrefixTerms: string;
+  /** Every key of the two fields below, without postings. */
+  qualifierTerms: string;
   /** Keys that qualify each element of `rows.regions`, with a space on both sides of each key. */
   regionQualifiers: string[];
   /** The same for each country code. */
@@ -30,7 +34,7 @@ export interface GazetteerData {
 export type ZoneCity = Omit<GazetteerEntry, 'timeZone'>;
 
 /** Position of an unsigned base-64 integer within a fixed-width record. */
-export interface Field {
+interface Field {
   offset: number;
   width: number;
 }

@@ -1,4 +1,5 @@
-const OFFSET_PATTERN = /^(etc\/)?(?:utc|gmt)?([+-])(\d{1,2})(?:[:.h]?(00|30|45)|[.,](5|75))?h?$/;
+const OFFSET_PATTERN =
+  /^(etc\/)?(?:utc|gmt|(?=[+-]))([+-]?)(\d{1,2})(?:[:.h]?(00|30|45)|[.,](5|75))?h?$/;
 
 function normalizeSigns(query: string): string {
   return query
@@ -27,6 +28,6 @@ export function parseOffsetKey(query: string): string | null {
   const [, etcPrefix, sign, hours, minutes = '0', hourFraction = '0'] = match;
   const magnitude = Number(`${hours}.${hourFraction}`) * 60 + Number(minutes);
   // The sign of an Etc/GMT id is inverted: Etc/GMT+5 is UTC-5.
-  const isEast = (sign === '+') !== Boolean(etcPrefix);
+  const isEast = (sign !== '-') !== Boolean(etcPrefix);
   return createOffsetKey(isEast ? magnitude : -magnitude);
 }

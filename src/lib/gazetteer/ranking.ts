@@ -4,7 +4,10 @@
  */
 import { TERM_KINDS, type TermKind } from './format';
 
-export type MatchType = 'exact' | 'prefix' | 'typo' | 'typoPrefix';
+export const MAX_RESULT_COUNT = 20;
+const MAX_SCORE_GAP = 580;
+
+type MatchType = 'exact' | 'prefix' | 'typo' | 'typoPrefix';
 
 /** A search key and the kinds of term that it may match. */
 export interface TermQuery {
@@ -45,6 +48,12 @@ export function recordScore(scores: RowScores, rowIndex: number, score: number):
   }
 }
 
+/** Records each score of `source`, less `penalty`, in `target`, and returns `target`. */
+export function mergeScores(target: RowScores, source: RowScores, penalty: number): RowScores {
+  source.forEach((score, rowIndex) => recordScore(target, rowIndex, score - penalty));
+  return target;
+}
+
 export function getBestScore(scores: RowScores): number {
   let bestScore = -Infinity;
   scores.forEach((score) => {
@@ -53,7 +62,7 @@ export function getBestScore(scores: RowScores): number {
   return bestScore;
 }
 
-/** Returns the indices of the `maxCount` best rows, best first, without sorting the others. */
+/** Returns the indices of the `maxCount` best rows within `MAX_SCORE_GAP` of the best, in order. */
 export function selectBestRows(scores: RowScores, maxCount: number): number[] {
   const bestRows: { rowIndex: number; score: number }[] = [];
   let minScore = -Infinity;
@@ -71,5 +80,7 @@ export function selectBestRows(scores: RowScores, maxCount: number): number[] {
       minScore = bestRows[maxCount - 1].score;
     }
   });
-  return bestRows.map(({ rowIndex }) => rowIndex);
+  return bestRows
+    .filter(({ score }) => score >= bestRows[0].score - MAX_SCORE_GAP)
+    .map(({ rowIndex }) => rowIndex);
 }

@@ -1,75 +1,71 @@
 import type { GazetteerData, GazetteerEntry } from './format';
 import { loadGazetteer } from './lazyModules';
-import {
-  matchExactKey,
-  matchKeyPrefix,
-  matchMisspeltKey,
-  MIN_INEXACT_KEY_LENGTH,
-} from './matchKey';
+import { matchExactKey } from './matchKey';
+import { matchMisspeltParse, matchParse } from './matchParse';
 import { splitWords } from './normalize';
 import { parseOffsetKey, removeOffsets } from './offsetKey';
-import { createQualifierMatcher } from './qualifier';
 import {
   listQueryParses,
   listReducedParses,
   listUndoubledParses,
-  type QueryParse,
+  listZoneLabelParses,
 } from './queryParses';
-import { getBestScore, recordScore, selectBestRows, type RowScores } from './ranking';
+import {
+  getBestScore,
+  MAX_RESULT_COUNT,
+  recordScore,
+  selectBestRows,
+  type RowScores,
+} from './ranking';
 import { readEntry } from './rowTable';
 
-export const MAX_RESULT_COUNT = 20;
-const MAX_WORD_COUNT = 12;
+const MAX_WORD_COUNT = 16;
 const MAX_QUERY_LENGTH = 300;
 
-/** The score of the exact name of a town of about 6,000 people. */
-const CONFIDENT_SCORE = 640;
+/** The score of the exact name of a town of about 25,000 people. */
+const CONFIDENT_SCORE = 700;
 
-/** An incomplete name before a qualifier is more often a typo: "Chang Mai". */
-const QUALIFIED_PREFIX_PENALTY = 100;
+/** A long query does not equal a name by accident, so the smallest town's exact name suffices. */
+const LONG_QUERY_LENGTH = 10;
+const LONG_QUERY_CONFIDENT_SCORE = 540;
 
-function matchName(data: GazetteerData, parse: QueryParse, allowsTypo: boolean): RowScores {
-  const isQualified = parse.qualifierWords.length > 0;
-  const scores = isQualified ? matchExactKey(data, parse) : matchKeyPrefix(data, parse);
-  if (isQualified && parse.key.length >= MIN_INEXACT_KEY_LENGTH) {
-    matchKeyPrefix(data, parse).forEach((score, rowIndex) =>
-      recordScore(scores, rowIndex, score - QUALIFIED_PREFIX_PENALTY),
-    );
-  }
-  if (allowsTypo) {
-    matchMisspeltKey(data, parse).forEach((score, rowIndex) =>
-      recordScore(scores, rowIndex, score),
-    );
-  }
-  return scores;
-}
+/** Lists a well-known place below the obscure one that its misspelling happens to name. */
+const TYPO_SCORE_MARGIN = 170;
 
-function scoreParses(data: GazetteerData, parses: QueryParse[], allowsTypo: boolean): RowScores {
+/**
+ * Scores ever looser interpretations of `words`, until one has a confident match.
+ * A stage adds only the rows that exceed the best earlier score, less its margin.
+ */
+function scoreWords(data: GazetteerData, words: string[]): RowScores {
+  const parses = listQueryParses(words);
+  const reducedParses = listReducedParses(words);
+  const stages = [
+    { match: matchParse, parses },
+    { match: matchParse, parses: [...reducedParses, ...listZoneLabelParses(words)] },
+    { match: matchMisspeltParse, parses, margin: TYPO_SCORE_MARGIN },
+    {
+      match: matchMisspeltParse,
+      parses: [...reducedParses, ...listUndoubledParses(words)],
+      isLastResort: true,
+    },
+  ];
+  const confidentScore =
+    words.join('').length >= LONG_QUERY_LENGTH ? LONG_QUERY_CONFIDENT_SCORE : CONFIDENT_SCORE;
   const scores: RowScores = new Map();
-  for (const parse of parses) {
-    const nameScores = matchName(data, parse, allowsTypo);
-    const getQualifierPenalty =
-      nameScores.size > 0 && parse.qualifierWords.length > 0
-        ? createQualifierMatcher(data, parse.qualifierWords, allowsTypo)
-        : null;
-    nameScores.forEach((score, rowIndex) => {
-      recordScore(scores, rowIndex, score - parse.penalty - (getQualifierPenalty?.(rowIndex) ?? 0));
-    });
+  for (const stage of stages) {
+    const bestScore = getBestScore(scores);
+    if (bestScore >= confidentScore || (stage.isLastResort && scores.size > 0)) {
+      break;
+    }
+    for (const parse of stage.parses) {
+      stage.match(data, parse).forEach((score, rowIndex) => {
+        if (score - parse.penalty > bestScore - (stage.margin ?? 0)) {
+          recordScore(scores, rowIndex, score - parse.penalty);
+        }
+      });
+    }
   }
   return scores;
-}
-
-/** Unless `scores` has a confident match, adds the fallback's rows that outrank all of it. */
-function mergeFallback(scores: RowScores, scoreFallback: () => RowScores): void {
-  const bestScore = getBestScore(scores);
-  if (bestScore >= CONFIDENT_SCORE) {
-    return;
-  }
-  scoreFallback().forEach((score, rowIndex) => {
-    if (score > bestScore) {
-      recordScore(scores, rowIndex, score);
-    }
-  });
 }
 
 function scoreQuery(data: GazetteerData, query: string): RowScores {
@@ -78,17 +74,7 @@ function scoreQuery(data: GazetteerData, query: string): RowScores {
     return matchExactKey(data, { key: offsetKey, kinds: ['zone'] });
   }
   const words = splitWords(removeOffsets(query));
-  if (words.length > MAX_WORD_COUNT) {
-    return new Map();
-  }
-  const parses = listQueryParses(words);
-  const reducedParses = listReducedParses(words);
-  const scores = scoreParses(data, parses, false);
-  mergeFallback(scores, () => scoreParses(data, reducedParses, false));
-  mergeFallback(scores, () =>
-    scoreParses(data, [...parses, ...reducedParses, ...listUndoubledParses(words)], true),
-  );
-  return scores;
+  return words.length > MAX_WORD_COUNT ? new Map() : scoreWords(data, words);
 }
 
 /** Returns up to `MAX_RESULT_COUNT` places that match `query`, best first. */

@@ -1,6 +1,6 @@
 /**
  * A term list is one string of terms in ascending order of key. Each term is its key,
- * `KEY_TERMINATOR`, one or more postings and `TERM_TERMINATOR`. It is searched by bisection on
+ * `KEY_TERMINATOR`, its postings and `TERM_TERMINATOR`. It is searched by bisection on
  * character offsets, so no index is built at load time.
  */
 import { KEY_TERMINATOR, TERM_TERMINATOR } from './format';
@@ -14,6 +14,8 @@ export interface TermRange {
 
 /** Sorts after every character of a key. */
 const MAX_CHARACTER = '\uffff';
+
+const MAX_SCAN_LENGTH = 200_000;
 
 export function createTermRange(text: string): TermRange {
   return { text, start: 0, end: text.length };
@@ -43,28 +45,41 @@ export function findPrefixRange(range: TermRange, prefix: string): TermRange {
   return { text, start, end };
 }
 
+export function hasPrefix(range: TermRange, prefix: string): boolean {
+  return range.text.startsWith(prefix, findLowerBound(range, prefix));
+}
+
 export function findExactRange(range: TermRange, key: string): TermRange {
-  return findPrefixRange(range, key + KEY_TERMINATOR);
+  const { text } = range;
+  const start = findLowerBound(range, key);
+  const end = text.startsWith(key + KEY_TERMINATOR, start)
+    ? text.indexOf(TERM_TERMINATOR, start) + 1
+    : start;
+  return { text, start, end };
+}
+
+/** Rules out a short range with one native substring search, which is cheaper than bisections. */
+function canContain({ text, start, end }: TermRange, substring: string): boolean {
+  return end - start > MAX_SCAN_LENGTH || text.slice(start, end).includes(substring);
 }
 
 /**
- * Returns the terms that start with each string one edit away from `key`, by that string.
- * An edit deletes, inserts or replaces a character, or swaps two adjacent ones.
+ * Returns the strings that are one edit away from `key` and start some term. An edit deletes,
+ * inserts or replaces a character, or swaps two adjacent ones, at `minEditIndex` or later.
  * The list is walked as a trie, so only characters that continue some term are tried.
  */
-export function findCorrections(terms: TermRange, key: string): Map<string, TermRange> {
-  const corrections = new Map<string, TermRange>();
+export function findCorrections(terms: TermRange, key: string, minEditIndex: number): string[] {
+  const corrections = new Set<string>();
 
   function tryCorrection(range: TermRange, correction: string): void {
-    const correctionRange = findPrefixRange(range, correction);
-    if (correctionRange.start < correctionRange.end && correction !== key) {
-      corrections.set(correction, correctionRange);
+    if (hasPrefix(range, correction) && correction !== key) {
+      corrections.add(correction);
     }
   }
 
   const { text } = terms;
-  let range = terms;
-  for (let index = 0; index < key.length && range.start < range.end; index++) {
+  let range = findPrefixRange(terms, key.slice(0, minEditIndex));
+  for (let index = minEditIndex; index < key.length && range.start < range.end; index++) {
     const prefix = key.slice(0, index);
     const character = key[index];
     const suffix = key.slice(index + 1);
@@ -72,7 +87,8 @@ export function findCorrections(terms: TermRange, key: string): Map<string, Term
     tryCorrection(range, prefix + suffix.slice(0, 1) + character + suffix.slice(1));
 
     let start = findExactRange(range, prefix).end;
-    while (start < range.end) {
+    const canMatch = canContain(range, suffix);
+    while (canMatch && start < range.end) {
       const childPrefix = prefix + text[start + index];
       const end = findLowerBound({ text, start, end: range.end }, childPrefix + MAX_CHARACTER);
       const childRange = { text, start, end };
@@ -82,5 +98,5 @@ export function findCorrections(terms: TermRange, key: string): Map<string, Term
     }
     range = findPrefixRange(range, prefix + character);
   }
-  return corrections;
+  return Array.from(corrections);
 }
