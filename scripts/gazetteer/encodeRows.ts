@@ -33,6 +33,13 @@ export function encodeRows(unsortedTowns: Iterable<Town>): EncodedRows {
       nameEnd: names.length,
     });
   });
+  const districtIndices = towns.flatMap((town, index) =>
+    town.category === 'district' ? [index] : [],
+  );
   const regions = regionSamples.map((town) => town.countryCode + (town.region ?? ''));
-  return { rows: { records: records.join(''), names, timeZones, regions }, towns, regionSamples };
+  return {
+    rows: { records: records.join(''), names, timeZones, regions, districtIndices },
+    towns,
+    regionSamples,
+  };
 }

@@ -11,6 +11,8 @@ export interface RowTable {
   timeZones: string[];
   /** Each element is a two-letter country code followed by the region's name, if it has one. */
   regions: string[];
+  /** The rows that are part of a city. */
+  districtIndices: number[];
 }
 
 /** Contents of gazetteer.json. Each `…Terms` string is a term list: see termList.ts. */

@@ -4,10 +4,11 @@ import { DAY_MS, getCanonicalZone, hasEqualOffsets, type ZoneRules } from '@/lib
 import type { GazetteerEntry } from './format';
 import { loadGazetteer } from './lazyModules';
 import { findNearestRow } from './nearestRow';
-import { readEntry, readName, readTimeZone } from './rowTable';
+import { readEntry, readName, readRegionIndex, readTimeZone } from './rowTable';
 import { lookUpRasterZone, lookUpZone } from './zoneLookup';
 
 const LEAP_YEAR_MS = 366 * DAY_MS;
+const MAX_CITY_DISTANCE_KM = 10;
 
 /** Returns the canonical zone id at the coordinates, or null if they are invalid. */
 export function resolveTimeZone(lat: number, lon: number): string | null {
@@ -35,7 +36,10 @@ export function listTimeZoneCandidates(
     : [resolvedZone, rasterZone];
 }
 
-/** Returns the nearest named row at any distance, from `timeZone` if that zone has one. */
+/**
+ * Returns the nearest named row at any distance, from `timeZone` if that zone has one.
+ * A nearby city of the same region replaces a district: "Berlin", not "Mitte".
+ */
 export function findNearestEntry(coordinates: Coordinates, timeZone?: string): GazetteerEntry {
   const { rows } = loadGazetteer();
   const canonicalZone = timeZone && getCanonicalZone(timeZone);
@@ -47,5 +51,12 @@ export function findNearestEntry(coordinates: Coordinates, timeZone?: string): G
   if (rowIndex === null) {
     throw new RangeError(`coordinates ${coordinates.lat}, ${coordinates.lon} are not finite`);
   }
-  return readEntry(rows, rowIndex);
+  const isCityOfRegion = (index: number): boolean =>
+    readRegionIndex(rows, index) === readRegionIndex(rows, rowIndex) &&
+    isEligible(index) &&
+    !rows.districtIndices.includes(index);
+  return readEntry(
+    rows,
+    findNearestRow(rows, coordinates, MAX_CITY_DISTANCE_KM, isCityOfRegion) ?? rowIndex,
+  );
 }

@@ -78,6 +78,10 @@ describe('findNearestEntry', () => {
     expect(findNearestEntry({ lat: 0, lon: 0 }).countryCode).toBe('GH');
   });
 
+  it('names a city and not its district', () => {
+    expect(findNearestEntry({ lat: 52.52, lon: 13.405 }).name).toBe('Berlin');
+  });
+
   it('skips the unnamed rows around a border town', () => {
     const names = listRingPoints(TORNIO, 1.5, 16).map((point) => findNearestEntry(point).name);
     expect(names).toContain('Tornio');

@@ -1,6 +1,6 @@
 import zoneCities from '@assets/data/zone-cities.json';
 
-import { findZoneCity, resolveTimeZone } from '..';
+import { findNearestEntry, findZoneCity, resolveTimeZone } from '..';
 
 it.each([
   ['America/New_York', 'New York', 'America/New_York'],
@@ -23,4 +23,11 @@ it('has only cities whose coordinates resolve to their zone', () => {
   expect(
     Object.entries(zoneCities).filter(([zone, { lat, lon }]) => resolveTimeZone(lat, lon) !== zone),
   ).toEqual([]);
+});
+
+it('has only zones in which findNearestEntry finds a row', () => {
+  const nearestZones = Object.entries(zoneCities).map(
+    ([zone, city]) => findNearestEntry(city, zone).timeZone,
+  );
+  expect(nearestZones).toEqual(Object.keys(zoneCities));
 });
