@@ -1,13 +1,26 @@
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useMemo, type ReactElement } from 'react';
+import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ErrorBoundary } from '@/components/ErrorBoundary';
-import { AppContext, createTicker, ReducedMotionContext, useSystemReducedMotion } from '@/hooks';
+import {
+  AppContext,
+  createTicker,
+  ReducedMotionContext,
+  ScheduleContext,
+  useAppState,
+  useSystemReducedMotion,
+} from '@/hooks';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import type { Services } from '@/services/types';
 import { createAppStore } from '@/store';
 import { ColorsContext, useSystemColors } from '@/theme';
+
+function ScheduleProvider({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ScheduleContext value={useAppState((state) => state.schedule)}>{children}</ScheduleContext>
+  );
+}
 
 export function App({ services }: { services: Services }): ReactElement {
   const colors = useSystemColors();
@@ -35,7 +48,9 @@ export function App({ services }: { services: Services }): ReactElement {
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <StatusBar style="auto" />
             <ErrorBoundary>
-              <RootNavigator />
+              <ScheduleProvider>
+                <RootNavigator />
+              </ScheduleProvider>
             </ErrorBoundary>
           </SafeAreaProvider>
         </ReducedMotionContext>

@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { STANDARD_WORK_HOURS } from '@/lib/schedule';
 import { createAppStore } from '@/store';
 
@@ -5,7 +7,9 @@ import { createAppStore } from '@/store';
 export async function launchStore(services) {
   const { state, actions } = createAppStore(services);
   await actions.loadStoredData();
-  return { getState: state.getState, ...actions };
+  // Also waits for the write of the recents, which follows the action's result.
+  const choosePlace = async (slot, place) => setImmediate(await actions.choosePlace(slot, place));
+  return { getState: state.getState, ...actions, choosePlace };
 }
 
 export async function completeSetup(store, basePlace, currentPlace) {

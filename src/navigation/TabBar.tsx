@@ -17,6 +17,9 @@ const TABS = [
   { routeName: 'Hours', titleKey: 'hours.title', icon: Clock },
 ] as const;
 
+/** Each icon is mounted in both colours, so that a tab switch renders no SVG. */
+const TAB_COLORS = ['primary', 'textSecondary'] as const;
+
 /** React Native maps "tab" to no VoiceOver trait, so iOS would not announce a control. */
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
@@ -40,7 +43,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             style={styles.tab}
           >
             <View>
-              <Icon glyph={icon} size="large" color={color} />
+              {TAB_COLORS.map((iconColor) => (
+                <View key={iconColor} style={iconColor !== color && styles.hidden}>
+                  <Icon glyph={icon} size="large" color={iconColor} />
+                </View>
+              ))}
               {isUnsaved && <View style={styles.unsavedMarker} />}
             </View>
             <Text variant="tab" color={color}>
@@ -61,6 +68,7 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.surface,
   },
   tab: { flex: 1, alignItems: 'center', gap: space.half, paddingVertical: space.x2 },
+  hidden: { display: 'none' },
   unsavedMarker: {
     position: 'absolute',
     right: -space.x2,

@@ -19,6 +19,7 @@ export interface AppActions {
   loadStoredData(): Promise<void>;
   resetUnreadableData(): Promise<boolean>;
   deleteAllData(): Promise<boolean>;
+  /** Resolves once `place` is in use. It is added to the recents after that. */
   choosePlace(slot: PlaceSlot, place: Place): Promise<boolean>;
   editHours(edits: Partial<Hours>): void;
   discardHoursEdits(): void;
@@ -88,6 +89,12 @@ export function createAppStore(
     else setState({ setup: { ...setup, ...setupFields } });
   }
 
+  async function commitRecentPlace(place: Place): Promise<void> {
+    const recentPlaces = addRecentPlace(getState().recentPlaces, place);
+    await persistence.saveRecentPlaces(recentPlaces);
+    setState({ recentPlaces });
+  }
+
   const actions: AppActions = {
     loadStoredData: async () => setState({ ...(await persistence.load()), isLoaded: true }),
 
@@ -111,15 +118,13 @@ export function createAppStore(
         setState(EMPTY_USER_DATA);
       }),
 
-    choosePlace: (slot, place) =>
-      enqueueWrite('save', async () => {
-        await commitFields({ [slot]: place }, { [slot]: place });
-        const recentPlaces = addRecentPlace(getState().recentPlaces, place);
-        await persistence.saveRecentPlaces(recentPlaces).then(
-          () => setState({ recentPlaces }),
-          () => setState({ writeFailure: 'recentPlaces' }),
-        );
-      }),
+    async choosePlace(slot, place) {
+      const isSaved = await enqueueWrite('save', () =>
+        commitFields({ [slot]: place }, { [slot]: place }),
+      );
+      if (isSaved) void enqueueWrite('recentPlaces', () => commitRecentPlace(place));
+      return isSaved;
+    },
 
     editHours: (edits) => setState({ hoursEdits: { ...getState().hoursEdits, ...edits } }),
 

@@ -47,14 +47,9 @@ export function selectLaunchState(state: AppState): 'loading' | 'unreadable' | '
   return state.schedule ? 'ready' : 'setup';
 }
 
-/** The places and hours of the schedule, or of the first run while there is no schedule. */
-export function selectCommittedSteps({ schedule, setup }: AppState): SetupDraft {
-  if (!schedule) return setup;
-  return { basePlace: schedule.basePlace, currentPlace: schedule.currentPlace, hours: schedule };
-}
-
+/** The hours of the schedule, else of the first run, else the defaults. */
 export function selectCommittedHours(state: AppState): HoursDraft {
-  const { hours } = selectCommittedSteps(state);
+  const hours = state.schedule ?? state.setup.hours;
   return {
     workdays: hours?.workdays ?? NO_WORKDAYS,
     shiftStart: hours?.shiftStart ?? null,

@@ -4,10 +4,9 @@ import { StyleSheet } from 'react-native';
 import { DateBadge } from '@/components/DateBadge';
 import { DayBar } from '@/components/DayBar';
 import { Caption, Card, Row, Text } from '@/components/ui';
-import { useAppState } from '@/hooks';
+import { usePlaces } from '@/hooks';
 import { describeSegments, formatNightNotes, formatWeekday, joinText, t } from '@/i18n';
 import { buildDayModel } from '@/lib/schedule';
-import { selectCommittedSteps } from '@/store';
 import { space } from '@/theme';
 
 import type { HoursPreview } from '../hooks/useHoursPreview';
@@ -42,7 +41,7 @@ function ShiftPreview({ shift, context }: HoursPreview): ReactElement {
 }
 
 function PreviewHint(): ReactElement {
-  const { basePlace, currentPlace } = useAppState(selectCommittedSteps);
+  const { basePlace, currentPlace } = usePlaces();
   return (
     <Text color="shiftFill">
       {basePlace && currentPlace

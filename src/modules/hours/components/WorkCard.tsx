@@ -28,7 +28,7 @@ import {
   type HoursDraft,
 } from '@/lib/schedule';
 import { listWeekdays } from '@/lib/timezone';
-import { selectCommittedSteps } from '@/store';
+import { selectCommittedHours } from '@/store';
 
 import type { HoursPreview } from '../hooks/useHoursPreview';
 import { useZoneLabel } from '../hooks/useZoneLabel';
@@ -50,7 +50,7 @@ export function WorkCard({ draft, preview, formatter, showsErrors }: Props): Rea
   const { editHours } = useActions();
   const zoneLabel = useZoneLabel('basePlace');
   const firstWeekday = useAppState((state) => state.deviceSettings.firstWeekday);
-  const isFirstRun = useAppState((state) => selectCommittedSteps(state).hours === null);
+  const isFirstRun = useAppState((state) => selectCommittedHours(state).shiftStart === null);
   const { workdays, shiftStart, shiftEnd } = draft;
   const errors = showsErrors ? validateHours(draft) : null;
   const hasBothTimes = shiftStart !== null && shiftEnd !== null;

@@ -1,7 +1,6 @@
-import { useAppState, useNow, useServices } from '@/hooks';
+import { useNow, usePlaces, useServices } from '@/hooks';
 import type { Formatter, TextContext } from '@/i18n';
 import { findActiveShift, isValidHours, type HoursDraft, type Shift } from '@/lib/schedule';
-import { selectCommittedSteps } from '@/store';
 
 export interface HoursPreview {
   context: TextContext;
@@ -11,7 +10,7 @@ export interface HoursPreview {
 
 /** Returns null while `draft` is invalid or a place is missing. */
 export function useHoursPreview(draft: HoursDraft, formatter: Formatter): HoursPreview | null {
-  const { basePlace, currentPlace } = useAppState(selectCommittedSteps);
+  const { basePlace, currentPlace } = usePlaces();
   const { zoneRules } = useServices();
   const nowMs = useNow();
   if (!basePlace || !currentPlace || !isValidHours(draft)) return null;

@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react';
 
 import { List, Overline, SectionHeader } from '@/components/ui';
-import { useAppState, useFormatter, useNow, useServices } from '@/hooks';
+import { useAppState, useFormatter, useNow, usePlaces, useServices } from '@/hooks';
 import { formatWithCountry, t } from '@/i18n';
 import type { Place } from '@/lib/place';
 import { findActiveShift, isValidHours, type PlaceSlot } from '@/lib/schedule';
-import { selectCommittedHours, selectCommittedSteps } from '@/store';
+import { selectCommittedHours } from '@/store';
 
 import { PlaceRow } from './PlaceRow';
 
@@ -19,16 +19,14 @@ interface Props {
 export const PlaceList = memo(function PlaceList(props: Props): ReactElement | null {
   const { kind, places, slot, onChoose } = props;
   const { zoneRules } = useServices();
-  const basePlace = useAppState((state) =>
-    slot === 'currentPlace' ? selectCommittedSteps(state).basePlace : null,
-  );
+  const { basePlace } = usePlaces();
   const hours = useAppState(selectCommittedHours);
   const formatter = useFormatter();
   const nowMs = useNow();
   if (places.length === 0) return null;
 
-  const schedule =
-    basePlace && isValidHours(hours) ? { ...hours, basePlace, currentPlace: basePlace } : null;
+  const comparesShifts = slot === 'currentPlace' && basePlace && isValidHours(hours);
+  const schedule = comparesShifts ? { ...hours, basePlace, currentPlace: basePlace } : null;
   const shift = schedule && findActiveShift(schedule, nowMs, zoneRules);
 
   return (

@@ -63,6 +63,6 @@ export function PlaceRow({
 const styles = StyleSheet.create({
   row: { paddingVertical: space.x3 },
   details: { alignItems: 'baseline' },
-  region: { flexGrow: 1, flexBasis: '50%' },
+  region: { flexGrow: 1, flexBasis: '42%' },
   trailing: { flexShrink: 0, marginLeft: 'auto', justifyContent: 'flex-end' },
 });

@@ -1,5 +1,4 @@
-import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { DateBadge } from '@/components/DateBadge';
 import { DayBar } from '@/components/DayBar';
@@ -26,11 +25,10 @@ interface Props {
   context: TextContext;
   today: EpochDay;
   isFirstRow: boolean;
-  onOpen: (localDay: EpochDay) => void;
+  onPress: () => void;
 }
 
-export const WeekRow = memo(function WeekRow(props: Props): ReactElement {
-  const { day, context, today, isFirstRow, onOpen } = props;
+export function WeekRow({ day, context, today, isFirstRow, onPress }: Props): ReactElement {
   const { formatter } = context;
   const styles = useStyles();
   const shifts = day.startingShifts.filter((shift) => !isEmptyInterval(shift));
@@ -44,23 +42,21 @@ export const WeekRow = memo(function WeekRow(props: Props): ReactElement {
       testID="week-row"
       variant={hasWork ? 'raised' : 'muted'}
       accessibilityHint={t('week.openDay')}
-      onPress={() => onOpen(day.localDay)}
+      onPress={onPress}
       style={selectStyles(styles, 'row', { raisedRow: hasWork })}
     >
       <BaseColumn day={day} context={context} />
-      <Column fill gap="half">
-        <Row spread wrap>
-          <Row wrap>
-            <Text
-              variant="bodyStrong"
-              color={isToday ? 'primary' : hasWork ? 'text' : 'textSecondary'}
-            >
-              {isToday
-                ? formatter.formatRelativeDate(today, today)
-                : formatter.formatDate(day.localDay)}
-            </Text>
-            {shifts.length === 1 && <DateBadge shift={shifts[0]} context={context} />}
-          </Row>
+      <Column fill gap="x1">
+        <Row wrap spread={!hasStart}>
+          <Text
+            variant="bodyStrong"
+            color={isToday ? 'primary' : hasWork ? 'text' : 'textSecondary'}
+          >
+            {isToday
+              ? formatter.formatRelativeDate(today, today)
+              : formatter.formatDate(day.localDay)}
+          </Text>
+          {shifts.length === 1 && <DateBadge shift={shifts[0]} context={context} />}
           {!hasStart && freeTotal}
         </Row>
         {(isFirstRow || !hasStart) && (
@@ -73,13 +69,11 @@ export const WeekRow = memo(function WeekRow(props: Props): ReactElement {
         ))}
         <Caption color="shiftFill">{describeTonightShift(day, context)}</Caption>
         <ChangePill day={day} schedule={context.schedule} />
-        <View style={styles.bar}>
-          <DayBar day={day} height={BAR_HEIGHT} background={hasWork ? 'surface' : 'background'} />
-        </View>
+        <DayBar day={day} height={BAR_HEIGHT} background={hasWork ? 'surface' : 'background'} />
       </Column>
     </Card>
   );
-});
+}
 
 const useStyles = createStylesHook((colors) => ({
   row: {
@@ -90,5 +84,4 @@ const useStyles = createStylesHook((colors) => ({
   },
   // An invisible border aligns the columns with those of a muted row.
   raisedRow: { borderWidth: 1, borderColor: colors.surface },
-  bar: { marginVertical: space.half },
 }));

@@ -1,7 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Screen } from '@/components/Screen';
@@ -9,31 +8,20 @@ import { SegmentMarker } from '@/components/SegmentMarker';
 import { Button, Caption, Column, Header, IconButton, Overline, Row } from '@/components/ui';
 import { useTextContext, useToday } from '@/hooks';
 import { formatOtherYear, t } from '@/i18n';
-import { buildWeekModel, getWeekStart, MAX_WEEK_INDEX } from '@/lib/schedule';
-import type { EpochDay } from '@/lib/timezone';
+import { getWeekStart, MAX_WEEK_INDEX } from '@/lib/schedule';
 import { space } from '@/theme';
 
 import { BASE_COLUMN_WIDTH } from '../components/BaseColumn';
-import { WeekRow } from '../components/WeekRow';
+import { WeekPages } from '../components/WeekPages';
 
 const LEGEND_KINDS = ['work', 'free', 'asleep'] as const;
 
 export function WeekScreen(): ReactElement {
-  const navigation = useNavigation();
-  const context = useTextContext();
-  const { schedule, formatter, zoneRules } = context;
+  const { schedule, formatter } = useTextContext();
   const today = useToday();
   const [weekIndex, setWeekIndex] = useState(0);
   const firstDay = getWeekStart(today, weekIndex);
-  const days = useMemo(
-    () => buildWeekModel(schedule, firstDay, zoneRules),
-    [schedule, firstDay, zoneRules],
-  );
-  const lastDay = days[days.length - 1].localDay;
-  const openDay = useCallback(
-    (localDay: EpochDay) => navigation.navigate('DayDetail', { localDay, origin: 'week' }),
-    [navigation],
-  );
+  const lastDay = getWeekStart(today, weekIndex + 1) - 1;
 
   const header = (
     <Header
@@ -70,16 +58,7 @@ export function WeekScreen(): ReactElement {
           <Overline style={styles.baseTitle}>{schedule.basePlace.name}</Overline>
           <Overline>{schedule.currentPlace.name}</Overline>
         </Row>
-        {days.map((day, rowIndex) => (
-          <WeekRow
-            key={rowIndex}
-            day={day}
-            context={context}
-            today={today}
-            isFirstRow={rowIndex === 0}
-            onOpen={openDay}
-          />
-        ))}
+        <WeekPages today={today} weekIndex={weekIndex} />
       </Column>
       <Row aria-hidden wrap gap="x4" style={styles.legend}>
         {LEGEND_KINDS.map((kind) => (
