@@ -63,7 +63,7 @@ test.describe('with browser geolocation', () => {
 });
 
 test('asks for the zone near a border', async ({ app, page }) => {
-  await app.openSchedule({ deviceLocation: '37.178,-7.37' });
+  await app.openSchedule({ deviceLocation: '42.079,-8.481' });
   await app.pressButtons(/^You are in/, /Use my location/);
   const choices = page.getByTestId('zone-choices').getByRole('button');
   await expect(choices).toHaveCount(2);

@@ -8,6 +8,8 @@ const SEED_PARAMETERS: UrlParameters = {
   now: '2027-03-08T09:42Z',
 };
 
+const SLIDING_SHEET_SELECTOR = '[aria-modal] [style*=translateY]:not([style*="translateY(0px)"])';
+
 /** Operates the development entry, for the browser tests, the benchmark and the screenshots. */
 export class AppDriver {
   constructor(readonly page: Page) {}
@@ -34,11 +36,15 @@ export class AppDriver {
   }
 
   getWeekRow(rowIndex: number): Locator {
-    return this.page.getByTestId('week-row').nth(rowIndex);
+    return this.page.getByTestId('week-row').filter({ visible: true }).nth(rowIndex);
   }
 
   async pressButtons(...names: (string | RegExp)[]): Promise<void> {
-    for (const name of names) await this.getButton(name).click();
+    for (const name of names) {
+      await this.getButton(name).click();
+      // The next click would miss if a sheet slid between its press and its release.
+      await this.page.locator(SLIDING_SHEET_SELECTOR).waitFor({ state: 'detached' });
+    }
   }
 
   async openTab(name: string): Promise<void> {
@@ -71,7 +77,6 @@ export class AppDriver {
       await group.getByRole('radio', { name, exact: true }).click();
     }
     await this.pressButtons('Done');
-    await this.page.getByRole('dialog').waitFor({ state: 'detached' });
   }
 
   /** Completes the three steps of Welcome in 7 taps, without Finish. */

@@ -86,7 +86,7 @@ export const JOURNEYS = {
     await app.openSchedule({
       ...parameters,
       searchMode: 'offline',
-      deviceLocation: '37.178,-7.37',
+      deviceLocation: '42.079,-8.481',
     });
     await app.pressButtons(/^You are in/, /Use my location/);
     await checkState('zone choice, offline');

@@ -19,9 +19,12 @@ it('keeps the splash screen, and shows no Welcome, until stored data has loaded'
 });
 
 it('opens Today when a retry of a failed read succeeds', async () => {
-  const get = jest.fn(async () => JSON.stringify(schedule)).mockRejectedValueOnce(new Error());
+  const get = jest.fn(async () => JSON.stringify(schedule));
+  get.mockRejectedValueOnce(new Error()).mockRejectedValueOnce(new Error());
   await renderApp({ schedule, secureStorage: { get } });
   expect(screen.getByText('Saved schedule could not be read')).toBeOnTheScreen();
+  await pressButton('Try again');
+  expect(screen.getByRole('alert')).toHaveTextContent(/still can’t be read/);
   await pressButton('Try again');
   expect(screen.getByTestId('shift-card')).toBeOnTheScreen();
 });

@@ -4,7 +4,7 @@ import {
   nativeModuleMocks,
   resetNativeModuleMocks,
   secureStoreItems,
-} from '@/services/__tests__/nativeModuleMocks';
+} from '@test/nativeModuleMocks';
 
 import { render, screen } from '@testing-library/react-native';
 import { AppRegistry } from 'react-native';
@@ -16,7 +16,7 @@ it('goes from Welcome to Today through the real adapters', async () => {
   jest.useFakeTimers({ now: Date.parse('2027-06-14T08:00Z') });
   const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
   jest.requireActual('../../index');
-  const RootComponent = registerComponent.mock.calls.find(([name]) => name === 'main')[1]();
+  const RootComponent = registerComponent.mock.calls.findLast(([name]) => name === 'main')[1]();
   render(<RootComponent />);
   await advanceTime(0);
   expect(screen.getByRole('button', { name: 'Finish' })).toBeDisabled();
@@ -24,7 +24,7 @@ it('goes from Welcome to Today through the real adapters', async () => {
   await pressButton(/Work base/);
   typeQuery('new york');
   await advanceTime(400);
-  await pressButton(/^New York \d/);
+  await pressButton(/^New York$/);
   await pressButton(/Where you are now/);
   expect(nativeModuleMocks.ExpoLocation.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
   for (const name of [/Use my location/, /Work hours/, /^Mon–Fri/, 'Save', 'Finish']) {

@@ -90,8 +90,8 @@ const useStyles = createStylesHook((colors) => ({
   leadingTitle: { alignItems: 'baseline', paddingLeft: space.x3 },
   // The two sides grow equally, which centres the title. Only the spacer yields to a long one.
   backArea: { flexGrow: 1, minWidth: SIDE_WIDTH, alignItems: 'flex-start' },
-  spacer: { flexGrow: 1, flexShrink: 1000, flexBasis: SIDE_WIDTH - space.x4 },
+  spacer: { flexGrow: 1, flexShrink: 1, flexBasis: SIDE_WIDTH - space.x4 },
   backButton: { paddingLeft: space.x1 },
-  centeredTitle: { flexShrink: 1, alignItems: 'center' },
+  centeredTitle: { maxWidth: '58%', alignItems: 'center' },
   centeredText: { textAlign: 'center' },
 }));

@@ -24,6 +24,7 @@ export const app = {
       'It is damaged, or was saved by a newer version of Farshift. Nothing has been changed. Update the app, or reset and set up again.',
     recents:
       'Only the list of recent places is damaged. A reset clears that list and keeps your places and hours.',
+    retryFailed: 'It still can’t be read. Restarting the phone may help.',
     scheduleReset: 'Reset schedule',
     scheduleConfirm: 'Reset your schedule?',
     scheduleConfirmDetail: 'You’ll choose your places and hours again. This can’t be undone.',

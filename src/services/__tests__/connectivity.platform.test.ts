@@ -2,7 +2,7 @@ import { setImmediate as flushPromises } from 'node:timers/promises';
 
 import { DeviceEventEmitter } from 'react-native';
 
-import { fetchMock, nativeModuleMocks, resetNativeModuleMocks } from './nativeModuleMocks';
+import { fetchMock, nativeModuleMocks, resetNativeModuleMocks } from '@test/nativeModuleMocks';
 import { createConnectivity } from '../connectivity';
 
 function emitConnectionState(isConnected) {

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { placeSchema } from '@/lib/place';
 
 import packageManifest from '../../../package.json';
-import { fetchMock, nativeModuleMocks, resetNativeModuleMocks } from './nativeModuleMocks';
+import { fetchMock, nativeModuleMocks, resetNativeModuleMocks } from '@test/nativeModuleMocks';
 import { createDeviceServices } from '../createDeviceServices';
 
 const NOW = '2027-06-14T01:00:00.000Z';

@@ -1,6 +1,6 @@
 import { Linking } from 'react-native';
 
-import { nativeModuleMocks, resetNativeModuleMocks } from './nativeModuleMocks';
+import { nativeModuleMocks, resetNativeModuleMocks } from '@test/nativeModuleMocks';
 import {
   deviceLocation,
   FIX_TIMEOUT_MS,

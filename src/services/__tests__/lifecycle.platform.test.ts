@@ -1,4 +1,4 @@
-import { emitAppState, nativeModuleMocks, resetNativeModuleMocks } from './nativeModuleMocks';
+import { emitAppState, nativeModuleMocks, resetNativeModuleMocks } from '@test/nativeModuleMocks';
 import { createLifecycle } from '../lifecycle';
 
 beforeEach(resetNativeModuleMocks);

@@ -1,4 +1,4 @@
-import { nativeModuleMocks, resetNativeModuleMocks } from './nativeModuleMocks';
+import { nativeModuleMocks, resetNativeModuleMocks } from '@test/nativeModuleMocks';
 import { localization } from '../localization';
 
 const { getCalendars, getLocales } = nativeModuleMocks.ExpoLocalization;

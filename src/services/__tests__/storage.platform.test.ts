@@ -3,7 +3,7 @@ import {
   nativeModuleMocks,
   resetNativeModuleMocks,
   secureStoreItems,
-} from './nativeModuleMocks';
+} from '@test/nativeModuleMocks';
 import { plainStorage } from '../plainStorage';
 import { secureStorage } from '../secureStorage';
 

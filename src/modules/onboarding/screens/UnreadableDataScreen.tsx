@@ -1,9 +1,9 @@
 import FileX from 'lucide-react-native/icons/file-x';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
-import { Button, ConfirmButton } from '@/components/ui';
+import { Button, ConfirmButton, FieldError } from '@/components/ui';
 import { useActions, useAppState } from '@/hooks';
 import { t } from '@/i18n';
 import { STORAGE_KEYS } from '@/store';
@@ -14,12 +14,21 @@ export function UnreadableDataScreen(): ReactElement {
   const canRetry = readFailures.some(({ cause }) => cause === 'readError');
   const affectsSchedule = readFailures.some(({ key }) => key !== STORAGE_KEYS.recentPlaces);
   const scope = affectsSchedule ? 'schedule' : 'recents';
+  const [hasRetryFailed, setHasRetryFailed] = useState(false);
+
+  async function handleRetry(): Promise<void> {
+    setHasRetryFailed(false);
+    await loadStoredData();
+    // A successful retry has unmounted this screen by now.
+    setHasRetryFailed(true);
+  }
 
   return (
     <Screen
       footer={
         <>
-          {canRetry && <Button label={t('app.retry')} onPress={loadStoredData} />}
+          {hasRetryFailed && <FieldError message={t('unreadable.retryFailed')} />}
+          {canRetry && <Button label={t('app.retry')} onPress={handleRetry} />}
           <ConfirmButton
             label={t(`unreadable.${scope}Reset`)}
             question={t(`unreadable.${scope}Confirm`)}

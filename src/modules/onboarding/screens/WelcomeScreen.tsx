@@ -13,6 +13,7 @@ import { useActions, useAppState, useFormatter } from '@/hooks';
 import { formatWithCountry, formatWorkHours, t } from '@/i18n';
 import type { RootScreenProps } from '@/navigation/routes';
 import type { SetupDraft } from '@/store';
+import { space } from '@/theme';
 
 import { Hero } from '../components/Hero';
 
@@ -40,19 +41,11 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>): React
   return (
     <Screen
       footer={
-        <>
-          <Row gap="x1" style={styles.privacy}>
-            <Icon glyph={Lock} size="small" />
-            <Text variant="axis" color="textSecondary">
-              {t('welcome.privacy')}
-            </Text>
-          </Row>
-          <Button
-            label={t('welcome.finish')}
-            disabled={Object.values(summaries).includes(null)}
-            onPress={finishSetup}
-          />
-        </>
+        <Button
+          label={t('welcome.finish')}
+          disabled={Object.values(summaries).includes(null)}
+          onPress={finishSetup}
+        />
       }
     >
       <Hero />
@@ -72,8 +65,16 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>): React
           />
         ))}
       </List>
+      <Row gap="x1" style={styles.privacy}>
+        <Icon glyph={Lock} size="small" />
+        <Text variant="axis" color="textSecondary">
+          {t('welcome.privacy')}
+        </Text>
+      </Row>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ privacy: { justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  privacy: { justifyContent: 'center', marginTop: 'auto', marginBottom: -space.x3 },
+});

@@ -6,7 +6,7 @@ import { randomUUID } from 'node:crypto';
 
 import { AppState, NativeModules } from 'react-native';
 
-import appConfig from '../../../app.json';
+import appConfig from '../app.json';
 
 export const secureStoreItems = new Map();
 export const asyncStorageItems = new Map();
