@@ -18,15 +18,16 @@ export function describeClockChange(change: ClockChange, { schedule }: TextConte
 
 /** "From Mon 15 Mar you start at 13:00, 1 h earlier.", and the clock changes that cause it. */
 export function describeStartChange(
-  { shift, deltaMinutes, causes }: StartChange,
+  { shift, deltaMinutes, isSecondStart, causes }: StartChange,
   nowMs: number,
   context: TextContext,
 ): { title: string; detail: string } {
   const { schedule, formatter, zoneRules } = context;
   const isToday = shift.start.epochDay === getLocalDay(schedule, nowMs, zoneRules);
-  const scope = shift.dstNote === 'startInGap' ? 'On' : 'From';
+  const preposition = shift.dstNote === 'startInGap' ? 'On' : 'From';
+  const wording = isSecondStart ? 'Twice' : preposition;
   return {
-    title: t(`clockChange.start${scope}${isToday ? 'Today' : ''}`, {
+    title: t(`clockChange.start${wording}${isToday ? 'Today' : ''}`, {
       date: formatter.formatDate(shift.start.epochDay),
       time: formatStartTime(shift, context),
       change: formatTimeDelta(deltaMinutes),

@@ -112,6 +112,12 @@ it.each([
     'From Tue 2 Nov you start at 00:00 (Monday night), 1 h later.',
     'London’s clocks go back on Sun 31 Oct.',
   ],
+  [
+    { currentZone: 'Asia/Tokyo', workdays: EVERY_WEEKDAY, shiftStart: '10:30' },
+    '2027-03-13T15:10Z',
+    'Today two shifts start: the second at 23:30, 1 h earlier than usual.',
+    'New York’s clocks go forward on Sun 14 Mar.',
+  ],
 ])('words the start change of %j at %s', (overrides, now, title, detail) => {
   const context = createContext(overrides);
   const change = findUpcomingStartChange(context.schedule, Date.parse(now), zoneRules);

@@ -52,6 +52,8 @@ export const time = {
     startFrom: 'From %{date} you start at %{time}, %{change}.',
     startFromToday: 'From today you start at %{time}, %{change}.',
     startOn: 'On %{date} you start at %{time}, %{change}.',
+    startTwice: 'On %{date} two shifts start: the second at %{time}, %{change} than usual.',
+    startTwiceToday: 'Today two shifts start: the second at %{time}, %{change} than usual.',
     startOnToday: 'Today you start at %{time}, %{change}.',
   },
   segment: {

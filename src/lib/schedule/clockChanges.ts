@@ -27,6 +27,8 @@ export interface StartChange {
   shift: Shift;
   /** Negative when the shift starts earlier. */
   deltaMinutes: number;
+  /** The move crosses midnight backwards, so the previous shift starts on the same local date. */
+  isSecondStart: boolean;
   causes: ClockChange[];
 }
 
@@ -73,7 +75,12 @@ export function findStartChange(
   const deltaMinutes = getRelativeStartMinute(shift) - getRelativeStartMinute(referenceShift);
   if (deltaMinutes === 0 || isEmptyInterval(shift)) return null;
   const interval = { startMs: referenceShift.startMs + 1, endMs: shift.startMs + 1 };
-  return { shift, deltaMinutes, causes: listClockChanges(schedule, interval, zoneRules) };
+  return {
+    shift,
+    deltaMinutes,
+    isSecondStart: shift.start.epochDay === referenceShift.start.epochDay,
+    causes: listClockChanges(schedule, interval, zoneRules),
+  };
 }
 
 /** Returns the earliest moved shift after `nowMs` whose clock change is at most 14 days away. */
