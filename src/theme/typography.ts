@@ -11,7 +11,7 @@ export const typography = {
   clock: { fontSize: 30, lineHeight: 36, fontWeight: '700', maxScale: 1 },
   clockSeconds: { fontSize: 16, lineHeight: 18, fontWeight: '400', maxScale: 1 },
   title: { fontSize: 24, lineHeight: 30, fontWeight: '700', maxScale: 1.15 },
-  value: { fontSize: 20, lineHeight: 26, fontWeight: '600', maxScale: 1.1 },
+  value: { fontSize: 20, lineHeight: 26, fontWeight: '600', maxScale: 1.05 },
   heading: { fontSize: 17, lineHeight: 22, fontWeight: '600', maxScale: 1.3 },
   body: { fontSize: 15, lineHeight: 21, fontWeight: '400', maxScale: 1.5 },
   bodyStrong: { fontSize: 15, lineHeight: 21, fontWeight: '600', maxScale: 1.5 },
