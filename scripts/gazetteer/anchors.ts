@@ -19,12 +19,13 @@ function listProbes(town: Town): ZonedPoint[] {
   return [town, ...labelPoints(points)];
 }
 
-function selectRowsInReach(rowTowns: readonly Town[], center: Coordinates): Town[] {
-  const reachKm = MAX_ROW_DISTANCE_KM + Math.max(...PROBE_RADII_KM);
-  const reachDegrees = reachKm / KM_PER_LATITUDE_DEGREE;
+function selectRowsInRadius(rowTowns: readonly Town[], center: Coordinates): Town[] {
+  const searchRadiusKm = MAX_ROW_DISTANCE_KM + Math.max(...PROBE_RADII_KM);
+  const searchRadiusDegrees = searchRadiusKm / KM_PER_LATITUDE_DEGREE;
   return rowTowns.filter(
     (town) =>
-      Math.abs(town.lat - center.lat) <= reachDegrees && getDistanceKm(town, center) <= reachKm,
+      Math.abs(town.lat - center.lat) <= searchRadiusDegrees &&
+      getDistanceKm(town, center) <= searchRadiusKm,
   );
 }
 
@@ -33,13 +34,13 @@ function selectAnchors(nearbyRows: readonly Town[], probes: readonly ZonedPoint[
   const anchors: Town[] = [];
   const remainingProbes = new Set(probes);
   for (;;) {
-    const wrongProbes = selectMisresolved(encodeRows([...nearbyRows, ...anchors]).rows, [
+    const misresolvedProbes = selectMisresolved(encodeRows([...nearbyRows, ...anchors]).rows, [
       ...remainingProbes,
     ]);
-    if (wrongProbes.length === 0) {
+    if (misresolvedProbes.length === 0) {
       return anchors;
     }
-    const probe = wrongProbes[wrongProbes.length >> 1];
+    const probe = misresolvedProbes[misresolvedProbes.length >> 1];
     const { lat, lon, timeZone } = probe;
     anchors.push(createTown({ name: '', region: null, countryCode: '', lat, lon, timeZone }));
     remainingProbes.delete(probe);
@@ -53,11 +54,11 @@ function selectAnchors(nearbyRows: readonly Town[], probes: readonly ZonedPoint[
  */
 export function listAnchors(rowTowns: readonly Town[], boundaryTowns: readonly Town[]): Town[] {
   const probeSets = boundaryTowns.map(listProbes);
-  const rowsInReach = probeSets.map(([town]) => selectRowsInReach(rowTowns, town));
+  const rowsInRadius = probeSets.map(([town]) => selectRowsInRadius(rowTowns, town));
   const anchors: Town[] = [];
   for (let pass = 0; pass < PASS_COUNT; pass++) {
     probeSets.forEach((probes, index) => {
-      const nearbyRows = [...rowsInReach[index], ...selectRowsInReach(anchors, probes[0])];
+      const nearbyRows = [...rowsInRadius[index], ...selectRowsInRadius(anchors, probes[0])];
       anchors.push(...selectAnchors(nearbyRows, probes));
     });
   }

@@ -20,14 +20,14 @@ export function selectMisresolved<Point extends ZonedPoint>(
 export function addBorderTowns(initialTowns: readonly Town[], allTowns: readonly Town[]): Town[] {
   const rowTowns = new Set(initialTowns);
   for (;;) {
-    const wrongTowns = selectMisresolved(encodeRows(rowTowns).rows, allTowns);
-    if (wrongTowns.length === 0) {
+    const misresolvedTowns = selectMisresolved(encodeRows(rowTowns).rows, allTowns);
+    if (misresolvedTowns.length === 0) {
       return [...rowTowns];
     }
-    if (wrongTowns.every((town) => rowTowns.has(town))) {
-      const names = wrongTowns.map((town) => `${town.name} (${town.countryCode})`);
+    if (misresolvedTowns.every((town) => rowTowns.has(town))) {
+      const names = misresolvedTowns.map((town) => `${town.name} (${town.countryCode})`);
       throw new Error(`rows share coordinates with a row of another offset: ${names.join(', ')}`);
     }
-    wrongTowns.forEach((town) => rowTowns.add(town));
+    misresolvedTowns.forEach((town) => rowTowns.add(town));
   }
 }

@@ -1,5 +1,6 @@
 import type { TermKind } from '@/lib/gazetteer/format';
 
+import { removeDuplicates } from './collections';
 import type { Posting } from './encodeTerms';
 import { listKeys, listLeadingKeys, listTrailingKeys } from './nameKeys';
 import { getPopulationWeight, getTownWeight, type Town } from './town';
@@ -36,9 +37,8 @@ export function listTownPostings(town: Town): Posting[] {
     ['alternate', listKeys(selectAlternateNames(town, weight))],
     ['trailingWords', weight >= MIN_TRAILING_WORDS_WEIGHT ? listTrailingKeys(town.name) : []],
   ];
-  return keysByKind
-    .flatMap(([kind, keys]) => keys.map((key) => ({ key, town, kind, weight })))
-    .filter(
-      ({ key }, index, postings) => postings.findIndex((other) => other.key === key) === index,
-    );
+  const postings = keysByKind.flatMap(([kind, keys]) =>
+    keys.map((key) => ({ key, town, kind, weight })),
+  );
+  return removeDuplicates(postings, ({ key }) => key);
 }

@@ -2,14 +2,12 @@ import path from 'node:path';
 
 import { chromium } from '@playwright/test';
 
+import { darkColors, lightColors } from '@/theme/colors';
+
 import { getChromiumLaunchOptions } from '../chromium';
 import { drawArtwork, type Artwork } from './artwork';
 
 const OUTPUT_DIRECTORY = 'assets/images';
-
-const WHITE = '#FFFFFF';
-const PRIMARY_LIGHT = '#0F766E';
-const PRIMARY_DARK = '#5AD1BF';
 
 /** Android's launcher masks keep a central circle of 66 dp in a 108 dp layer. */
 const ADAPTIVE_MARK_SCALE = 0.62;
@@ -23,21 +21,26 @@ const IMAGE_SPECS: ImageSpec[] = [
   {
     fileName: 'icon.png',
     sizePx: 1024,
-    markColor: WHITE,
+    markColor: lightColors.onPrimary,
     markScale: 1,
-    tile: { color: PRIMARY_LIGHT, cornerRatio: 0 },
+    tile: { color: lightColors.primary, cornerRatio: 0 },
   },
   {
     fileName: 'favicon.png',
     sizePx: 96,
-    markColor: WHITE,
+    markColor: lightColors.onPrimary,
     markScale: 1.1,
-    tile: { color: PRIMARY_LIGHT, cornerRatio: 0.22 },
+    tile: { color: lightColors.primary, cornerRatio: 0.22 },
   },
   // One colour on transparency, so it is both the foreground layer and the monochrome layer.
-  { fileName: 'adaptiveIcon.png', sizePx: 1024, markColor: WHITE, markScale: ADAPTIVE_MARK_SCALE },
-  { fileName: 'splashLight.png', sizePx: 1024, markColor: PRIMARY_LIGHT, markScale: 1 },
-  { fileName: 'splashDark.png', sizePx: 1024, markColor: PRIMARY_DARK, markScale: 1 },
+  {
+    fileName: 'adaptiveIcon.png',
+    sizePx: 1024,
+    markColor: lightColors.onPrimary,
+    markScale: ADAPTIVE_MARK_SCALE,
+  },
+  { fileName: 'splashLight.png', sizePx: 1024, markColor: lightColors.primary, markScale: 1 },
+  { fileName: 'splashDark.png', sizePx: 1024, markColor: darkColors.primary, markScale: 1 },
 ];
 
 async function generateIcons(): Promise<void> {
