@@ -13,7 +13,7 @@ export function createTicker({ clock, lifecycle }: Pick<Services, 'clock' | 'lif
 
   function scheduleTick(): void {
     clearTimeout(timer);
-    if (periodsByListener.size === 0 || !lifecycle.isForeground()) return;
+    if (!lifecycle.isForeground()) return;
     const periodMs = Math.min(...periodsByListener.values());
     timer = setTimeout(handleTick, periodMs - (clock.getNowMs() % periodMs));
   }

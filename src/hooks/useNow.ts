@@ -1,10 +1,8 @@
 import { useCallback, useSyncExternalStore } from 'react';
 
-import { getLocalDay } from '@/lib/schedule';
-import { MINUTE_MS, type EpochDay } from '@/lib/timezone';
+import { MINUTE_MS } from '@/lib/timezone';
 
-import { useAppContext, useServices } from './appContext';
-import { useSchedule } from './useSchedule';
+import { useAppContext } from './appContext';
 
 /** The current instant, rounded down to `periodMs`. Re-renders once per period. */
 export function useNow(periodMs: number = MINUTE_MS): number {
@@ -17,9 +15,4 @@ export function useNow(periodMs: number = MINUTE_MS): number {
     subscribe,
     () => Math.floor(services.clock.getNowMs() / periodMs) * periodMs,
   );
-}
-
-/** Today's date at the current place. */
-export function useToday(): EpochDay {
-  return getLocalDay(useSchedule(), useNow(), useServices().zoneRules);
 }

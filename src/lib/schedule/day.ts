@@ -74,6 +74,11 @@ export function buildDayModel(
     });
   }
 
+  function findTonightShift(): Shift | null {
+    const nextShift = findActiveShift(schedule, interval.endMs, zoneRules);
+    return nextShift.start.epochDay === localDay + 1 && isNightStart(nextShift) ? nextShift : null;
+  }
+
   const startsOnDate = (shift: Shift): boolean => containsInstant(interval, shift.startMs);
   const candidates = listCandidateShifts(schedule, interval, zoneRules);
   const shifts = candidates.filter((shift) => isWorkday(schedule, shift.baseDay));
@@ -100,8 +105,6 @@ export function buildDayModel(
   ];
 
   const hasStart = startingShifts.length > 0;
-  const nextShift = findActiveShift(schedule, interval.endMs, zoneRules);
-  const startsTonight = nextShift.start.epochDay === localDay + 1 && isNightStart(nextShift);
 
   return {
     localDay,
@@ -109,7 +112,7 @@ export function buildDayModel(
     segments: segments.sort((first, second) => first.startMs - second.startMs),
     startingShifts,
     carriedShift: workSegments.find(({ shift }) => !startsOnDate(shift))?.shift ?? null,
-    tonightShift: !hasStart && startsTonight ? nextShift : null,
+    tonightShift: hasStart ? null : findTonightShift(),
     baseDayOff: hasStart ? null : (candidates.find(startsOnDate)?.baseDay ?? null),
     awakeSpan: getTimeSpan(timeZone, awakeIntervals[1], zoneRules),
     freeSpans,

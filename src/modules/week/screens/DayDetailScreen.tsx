@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 
 import { Screen } from '@/components/Screen';
 import { BackHeader, Caption, Column, IconButton, Row } from '@/components/ui';
-import { useNow, useTextContext, useToday } from '@/hooks';
+import { useNow, useTextContext } from '@/hooks';
 import { formatDuration, formatFreeTotal, formatOtherYear, joinText, t } from '@/i18n';
-import { buildDayModel, getAdjacentDay } from '@/lib/schedule';
+import { buildDayModel, getAdjacentDay, getLocalDay } from '@/lib/schedule';
 import type { RootScreenProps } from '@/navigation/routes';
 
 import { DayNotices } from '../components/DayNotices';
@@ -17,7 +17,7 @@ export function DayDetailScreen({ navigation, route }: RootScreenProps<'DayDetai
   const { localDay, origin } = route.params;
   const { schedule, formatter, zoneRules } = useTextContext();
   const nowMs = useNow();
-  const today = useToday();
+  const today = getLocalDay(schedule, nowMs, zoneRules);
   const day = buildDayModel(schedule, localDay, zoneRules);
   const workTotal =
     day.workMinutes > 0 && t('segment.workTotal', { duration: formatDuration(day.workMinutes) });

@@ -6,9 +6,9 @@ import { StyleSheet } from 'react-native';
 import { Screen } from '@/components/Screen';
 import { SegmentMarker } from '@/components/SegmentMarker';
 import { Button, Caption, Column, Header, IconButton, Overline, Row } from '@/components/ui';
-import { useTextContext, useToday } from '@/hooks';
+import { useNow, useTextContext } from '@/hooks';
 import { formatOtherYear, t } from '@/i18n';
-import { getWeekStart, MAX_WEEK_INDEX } from '@/lib/schedule';
+import { getLocalDay, getWeekStart, MAX_WEEK_INDEX } from '@/lib/schedule';
 import { space } from '@/theme';
 
 import { BASE_COLUMN_WIDTH } from '../components/BaseColumn';
@@ -17,8 +17,8 @@ import { WeekPages } from '../components/WeekPages';
 const LEGEND_KINDS = ['work', 'free', 'asleep'] as const;
 
 export function WeekScreen(): ReactElement {
-  const { schedule, formatter } = useTextContext();
-  const today = useToday();
+  const { schedule, formatter, zoneRules } = useTextContext();
+  const today = getLocalDay(schedule, useNow(), zoneRules);
   const [weekIndex, setWeekIndex] = useState(0);
   const firstDay = getWeekStart(today, weekIndex);
   const lastDay = getWeekStart(today, weekIndex + 1) - 1;
